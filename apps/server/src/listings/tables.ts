@@ -1,0 +1,55 @@
+import type { BreedId } from '@horse-marketplace/domain/breeds';
+import type { Discipline, ListingType, Sex, Trait } from '@horse-marketplace/domain/choices';
+import type { CountyName } from '@horse-marketplace/domain/counties';
+import type { ListingStatus } from '@horse-marketplace/domain/listingRules';
+import { bigint, boolean, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../accounts/tables';
+import { moment } from '../platform/database/columns';
+
+/** A removed listing keeps its row, so that search indexes, Stables and conversations learn of its removal. */
+export const listings = pgTable(
+  'listings',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    sellerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    status: text().$type<ListingStatus>().notNull().default('draft'),
+    type: text().$type<ListingType>(),
+    name: text(),
+    breed: text().$type<BreedId>(),
+    disciplines: text().$type<Discipline>().array().notNull().default([]),
+    traits: text().$type<Trait>().array().notNull().default([]),
+    birthYear: smallint(),
+    heightInches: smallint(),
+    sex: text().$type<Sex>(),
+    colour: text(),
+    pricePence: integer(),
+    loanTerms: text(),
+    county: text().$type<CountyName>(),
+    description: text().notNull().default(''),
+    publicSlug: text().unique(),
+    reducedByPence: integer(),
+    reducedAt: moment(),
+    // Copied from the listing's media on each change to it, so that a page of cards needs no join.
+    coverKey: text(),
+    coverThumbhash: text(),
+    photoCount: smallint().notNull().default(0),
+    videoCount: smallint().notNull().default(0),
+    /** The value of `listingCounter` at the last write. */
+    version: bigint({ mode: 'number' }).notNull(),
+    createdAt: moment().notNull(),
+    updatedAt: moment().notNull(),
+    publishedAt: moment(),
+  },
+  (table) => [index().on(table.sellerId, table.createdAt, table.id), index().on(table.version)],
+);
+
+/**
+ * One row, raised by every listing write. Its row lock makes versions commit in order, which a
+ * sequence would not, so a search index that holds version N has missed nothing below N.
+ */
+export const listingCounter = pgTable('listing_counter', {
+  only: boolean().primaryKey().default(true),
+  version: bigint({ mode: 'number' }).notNull(),
+});
