@@ -1,0 +1,83 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"previous_refresh_hash" text,
+	"rotated_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"push_token" text
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" text,
+	"password_hash" text,
+	"display_name" text NOT NULL,
+	"about" text DEFAULT '' NOT NULL,
+	"county" text,
+	"youtube_url" text,
+	"avatar_key" text,
+	"notifications_on" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"suspended_at" timestamp (3) with time zone,
+	"deletion_requested_at" timestamp (3) with time zone,
+	CONSTRAINT "users_authSubject_unique" UNIQUE("auth_subject")
+);
+--> statement-breakpoint
+CREATE TABLE "listing_counter" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"type" text,
+	"name" text,
+	"breed" text,
+	"disciplines" text[] DEFAULT '{}' NOT NULL,
+	"traits" text[] DEFAULT '{}' NOT NULL,
+	"birth_year" smallint,
+	"height_inches" smallint,
+	"sex" text,
+	"colour" text,
+	"price_pence" integer,
+	"loan_terms" text,
+	"county" text,
+	"description" text DEFAULT '' NOT NULL,
+	"public_slug" text,
+	"reduced_by_pence" integer,
+	"reduced_at" timestamp (3) with time zone,
+	"cover_key" text,
+	"cover_thumbhash" text,
+	"photo_count" smallint DEFAULT 0 NOT NULL,
+	"video_count" smallint DEFAULT 0 NOT NULL,
+	"version" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	CONSTRAINT "listings_publicSlug_unique" UNIQUE("public_slug")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"position" smallint NOT NULL,
+	"key" text NOT NULL,
+	"thumbhash" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"duration_sec" smallint,
+	"bytes" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_version_index" ON "listings" USING btree ("version");--> statement-breakpoint
+CREATE INDEX "media_listing_id_position_index" ON "media" USING btree ("listing_id","position");
