@@ -60,24 +60,41 @@ CREATE TABLE "listings" (
 	CONSTRAINT "listings_publicSlug_unique" UNIQUE("public_slug")
 );
 --> statement-breakpoint
+CREATE TABLE "past_prices" (
+	"listing_id" uuid NOT NULL,
+	"price_pence" integer NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "due_files" (
+	"name" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"listing_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"position" smallint NOT NULL,
+	"arrival" bigint GENERATED ALWAYS AS IDENTITY (sequence name "media_arrival_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"key" text NOT NULL,
 	"thumbhash" text NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"duration_sec" smallint,
+	"video_file" text,
+	"awaits_conversion" boolean DEFAULT false NOT NULL,
 	"bytes" bigint NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_prices" ADD CONSTRAINT "past_prices_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_version_index" ON "listings" USING btree ("version");--> statement-breakpoint
-CREATE INDEX "media_listing_id_position_index" ON "media" USING btree ("listing_id","position");
+CREATE INDEX "past_prices_listing_id_index" ON "past_prices" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "media_listing_id_position_index" ON "media" USING btree ("listing_id","position");--> statement-breakpoint
+CREATE INDEX "media_created_at_index" ON "media" USING btree ("created_at") WHERE awaits_conversion;
