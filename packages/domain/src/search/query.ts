@@ -62,3 +62,10 @@ export const PRICE_STOPS = [
   ...steps(20_000, 40_000, 5000),
   ...steps(40_000, 60_000, 10_000),
 ];
+
+/** The two ends of each range. */
+export const RANGES = { height: FILTER_GROUPS.height, age: FILTER_GROUPS.age, price: FILTER_GROUPS.price };
+export type Measure = keyof typeof RANGES;
+export type Bounds = Pick<Search, (typeof RANGES)[Measure][number]>;
+
+export const MAX_MILES = 1000;

@@ -1,0 +1,109 @@
+import { foldedWords } from '../text';
+import { liftBounds } from './bounds';
+import { completionsOf, noMeaning, phraseBook, phrasesAt, type Meaning } from './phrases';
+import { MARKETS, RANGES, type Bounds, type Market, type Search } from './query';
+
+/** One thing that a horse must match, in any of these ways. All text is folded. */
+export interface Term extends Meaning {
+  /** Whole phrases of the horse's name. */
+  names: string[];
+  /** Whole words of its name, colour or description. */
+  words: string[];
+  /** The start of such a word. */
+  prefix?: string;
+}
+
+export interface Keywords {
+  bounds: Bounds;
+  terms: Term[];
+  /** Why a height, age or price was left out, to show under the field. */
+  hints: string[];
+  /** The side of the type switch that "pony" or "loan" asks for. */
+  market: Market | undefined;
+  /** The text without its bounds. */
+  remainder: string;
+}
+
+const FILLER = new Set(
+  'a an the in near for on to of and or with sale buy wanted looking horse horses pony ponies loan loans'.split(' '),
+);
+
+const SPELLINGS = [
+  ['grey', 'gray'],
+  ['coloured', 'colored'],
+  ['chestnut', 'chesnut'],
+];
+
+const emptyTerm = (): Term => ({ ...noMeaning(), names: [], words: [] });
+
+function widen(term: Term, more: Partial<Term>) {
+  for (const field of ['breeds', 'disciplines', 'sexes', 'counties', 'names', 'words'] as const) {
+    const values: string[] = term[field];
+    for (const value of more[field] ?? []) if (!values.includes(value)) values.push(value);
+  }
+}
+
+/** Highland and Shetland name both a breed and a place, and are breeds unless they follow "in". */
+function meaningAfter(before: readonly string[], meaning: Meaning): Meaning {
+  if (!meaning.breeds.length || !meaning.counties.length) return meaning;
+  const isPlace = /(?:^| )(?:in|near)(?: the)?$/.test(before.join(' '));
+  return isPlace ? { ...meaning, breeds: [] } : { ...meaning, counties: [] };
+}
+
+function readTerms(words: readonly string[]): Term[] {
+  const placed: { term: Term; start: number }[] = [];
+  const before = (start: number) => words.slice(Math.max(0, start - 2), start);
+  let endsInPhrase = false;
+
+  for (let start = 0, length = 1; start < words.length; start += length) {
+    const word = words[start] ?? '';
+    const [phrase] = phrasesAt(words, start);
+    const meaning = phrase === undefined ? undefined : phraseBook().get(phrase);
+    length = phrase?.split(' ').length ?? 1;
+    endsInPhrase = meaning !== undefined;
+    if (!meaning && FILLER.has(word)) continue;
+
+    const previous = placed[placed.length - 1]?.term;
+    // A listing has one breed, so the second parent in "Connemara x TB" cannot be asked for.
+    if (meaning?.breeds.length && previous?.breeds.length && /^(?:x|cross)$/.test(words[start - 1] ?? '')) continue;
+
+    const term = previous && words[start - 1] === 'or' ? previous : emptyTerm();
+    if (term !== previous) placed.push({ term, start });
+    if (phrase && meaning) widen(term, { ...meaningAfter(before(start), meaning), names: [phrase] });
+    else widen(term, { words: SPELLINGS.find((spellings) => spellings.includes(word)) ?? [word] });
+    if (!meaning && start === words.length - 1) term.prefix = word;
+  }
+
+  // "irish sp" is either two words or the start of a name, so each of them may be met by that name.
+  for (const completion of endsInPhrase ? [] : completionsOf(words)) {
+    const meaning = meaningAfter(before(completion.start), completion.meaning);
+    placed.forEach(({ term, start }, index) => {
+      if (start >= completion.start || (term.prefix && index === placed.length - 1)) widen(term, meaning);
+    });
+  }
+  return placed.map(({ term }) => term);
+}
+
+function marketOf(words: readonly string[]): Market | undefined {
+  if (words.includes('loan') || words.includes('loans')) return 'loans';
+  // Polo ponies are mostly over 14.2.
+  const asksForPony = words.some((word, index) => /^pon(?:y|ies)$/.test(word) && words[index - 1] !== 'polo');
+  return asksForPony ? 'ponies' : undefined;
+}
+
+/** Reads the keyword field: `15.2-16.1hh connie mare under 8k kent`. */
+export function readKeywords(typed: string): Keywords {
+  const { wording, ...lifted } = liftBounds(typed);
+  const words = foldedWords(wording);
+  return { ...lifted, terms: readTerms(words), market: marketOf(words) };
+}
+
+/** The search once its keywords are submitted: their bounds become filters, and "pony" or "loan" moves the switch. */
+export function submitKeywords(search: Search): Search {
+  const { bounds, market, remainder } = readKeywords(search.q ?? '');
+  const next = { ...search, ...bounds, ...(market && MARKETS[market]), q: remainder || undefined };
+  for (const [min, max] of Object.values(RANGES)) {
+    if ((next[min] ?? 0) > (next[max] ?? Infinity)) delete next[min in bounds ? max : min];
+  }
+  return next;
+}
