@@ -33,5 +33,7 @@ export const sessions = pgTable(
     expiresAt: moment().notNull(),
     pushToken: text(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().using('hash', table.pushToken)],
 );
+
+export type User = typeof users.$inferSelect;

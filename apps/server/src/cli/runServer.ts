@@ -1,0 +1,20 @@
+import closeWithGrace from 'close-with-grace';
+import { buildServer } from '../buildServer';
+import { listen } from '../platform/http/listen';
+import type { OpenContext } from '../platform/openContext';
+
+const SHUTDOWN_LIMIT_MS = 30_000;
+
+/** Serves until a signal arrives, then finishes the requests in flight and closes the context. */
+export async function runServer(context: OpenContext) {
+  const app = await buildServer(context);
+  const address = await listen(app, context.settings);
+  context.sweeps.start();
+
+  closeWithGrace({ delay: SHUTDOWN_LIMIT_MS, logger: false }, async ({ err }) => {
+    if (err) context.log.error({ err }, 'Stopping after an unexpected error');
+    await app.close();
+    await context.close();
+  });
+  console.log(`Ready at ${address}`);
+}

@@ -1,0 +1,62 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { openBus } from './bus';
+import { fromNow, HOUR, MINUTE, systemClock, type Clock } from './clock';
+import type { Context } from './context';
+import { migrateDatabase } from './database/database';
+import { maintainEmbedded, openEmbedded, type EmbeddedSource } from './database/embedded';
+import { openPostgres } from './database/postgres';
+import { openDiskStore, unfinishedFolder } from './files/diskStore';
+import { removeLeftovers } from './files/leftovers';
+import { openS3Store } from './files/s3Store';
+import { createLog, type Log } from './log';
+import { createRateLimits } from './rateLimits';
+import { loadSigningSecret } from './secret';
+import type { Settings } from './settings';
+import { createSweeps } from './sweeps';
+
+interface Overrides {
+  clock?: Clock;
+  log?: Log;
+  embedded?: EmbeddedSource;
+}
+
+export type OpenContext = Context & { close(): Promise<void> };
+
+/** Opens and migrates an installation's database, and opens its file store. */
+export async function openContext(settings: Settings, overrides: Overrides = {}): Promise<OpenContext> {
+  const { dataDir, tempDir, databaseUrl, s3 } = settings;
+  const { clock = systemClock, log = createLog(settings.logLevel) } = overrides;
+  const filesDir = join(dataDir, 'files');
+
+  await mkdir(tempDir, { recursive: true, mode: 0o700 });
+  const files = s3 ? openS3Store(s3, tempDir) : await openDiskStore(filesDir);
+  const connection = databaseUrl
+    ? openPostgres(databaseUrl)
+    : await openEmbedded(overrides.embedded ?? { folder: join(dataDir, 'database') });
+  const { db } = connection;
+
+  try {
+    await migrateDatabase(connection);
+    const secret = await loadSigningSecret(db);
+    const { bus, close: closeBus } = await openBus(db, databaseUrl, log);
+
+    const sweeps = createSweeps(connection.withLock, log);
+    if (!databaseUrl) sweeps.register('databaseUpkeep', 10 * MINUTE, () => maintainEmbedded(db));
+    sweeps.register('leftovers', HOUR, async () => {
+      const folders = s3 ? [tempDir] : [tempDir, unfinishedFolder(filesDir)];
+      for (const folder of folders) await removeLeftovers(folder, fromNow(clock, -6 * HOUR));
+    });
+    const limits = createRateLimits({ db, clock, sweeps, secret, factor: settings.rateLimitFactor });
+
+    async function close() {
+      await sweeps.stop();
+      await closeBus();
+      await connection.close();
+    }
+    return { settings, db, files, clock, bus, log, sweeps, limits, secret, close };
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
