@@ -1,0 +1,23 @@
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from '@/components/layout/CrashBoundary';
+import { TouchHost } from '@/components/layout/hosts';
+import { ServicesProvider } from '@/components/session/ServicesProvider';
+import { ConfirmHost } from '@/components/ui/ConfirmHost';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { Navigation } from '@/navigation/Navigation';
+
+export function App() {
+  return (
+    <CrashBoundary>
+      <TouchHost>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ServicesProvider>
+            <Navigation />
+            <ToastHost />
+            <ConfirmHost />
+          </ServicesProvider>
+        </SafeAreaProvider>
+      </TouchHost>
+    </CrashBoundary>
+  );
+}

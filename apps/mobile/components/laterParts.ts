@@ -1,0 +1,2 @@
+/** Heavy parts that Browse opens but does not need for its first paint. It gets them from `useLaterParts`. */
+export const laterParts = {};

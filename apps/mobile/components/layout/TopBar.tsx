@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { radius, shadow, size, space } from '@/constants/metrics';
+import { PRODUCT_NAME } from '@/constants/product';
+import { themedStyles } from '@/hooks/useTheme';
+import { useWidthClass } from '@/hooks/useWidthClass';
+import { AccountButton } from './AccountButton';
+import { Logo } from './Logo';
+
+/** Browse's floating bar, with room for more buttons. The top navigation takes its place on a wide window. */
+export function TopBar({ children }: { children?: ReactNode }) {
+  const styles = useStyles();
+  if (useWidthClass().wide) return null;
+  return (
+    <View style={styles.bar}>
+      <Logo size={28} />
+      <Text variant="subheading" weight="bold" colour="white" heading={1} numberOfLines={2} style={styles.name}>
+        {PRODUCT_NAME}
+      </Text>
+      {children}
+      <AccountButton variant="onNav" />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.topBar,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderRadius: radius.photo,
+    backgroundColor: colours.nav,
+    boxShadow: shadow.floating,
+  },
+  name: { flex: 1, marginLeft: space.xs },
+}));

@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+import type { ColourName } from '@/constants/colours';
+import { radius, size } from '@/constants/metrics';
+import { useColours } from '@/hooks/useTheme';
+import type { IconName } from '@/types/icons';
+import { CountBadge } from './CountBadge';
+import { Icon } from './Icon';
+import { Control, type ControlProps } from './Link';
+
+const LOOKS = {
+  plain: [null, 'text'],
+  card: ['card', 'text'],
+  dark: ['selected', 'onSelected'],
+  accent: ['accentFill', 'white'],
+  onPhoto: ['scrim', 'white'],
+  onNav: ['navDisc', 'white'],
+} as const;
+
+interface Props extends Omit<ControlProps, 'children'> {
+  icon: IconName;
+  /** What a screen reader says. */
+  label: string;
+  variant?: keyof typeof LOOKS;
+  colour?: ColourName;
+  badge?: number;
+}
+
+export function DiscButton({ icon, label, variant = 'plain', colour, badge = 0, style, ...rest }: Props) {
+  const colours = useColours();
+  const [fill, ink] = LOOKS[variant];
+  return (
+    <Control
+      aria-label={label}
+      style={[styles.disc, fill && { backgroundColor: colours[fill] }, rest.disabled && styles.disabled, style]}
+      {...rest}
+    >
+      <Icon name={icon} size={fill ? 'md' : 'lg'} colour={colour ?? ink} />
+      <CountBadge count={badge} style={styles.badge} />
+    </Control>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: size.target,
+    height: size.target,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.45 },
+  badge: { position: 'absolute', top: -6, right: -6 },
+});

@@ -1,0 +1,2 @@
+export const PRODUCT_NAME = 'Horse Marketplace';
+export const LINK_SCHEME = 'horsemarketplace';

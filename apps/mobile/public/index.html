@@ -1,0 +1,71 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="description" content="Horses and ponies for sale and loan across the UK." />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#f3f5f9" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#151820" media="(prefers-color-scheme: dark)" />
+    <title>Horse Marketplace</title>
+    <link rel="preload" href="/icons.woff2" as="font" type="font/woff2" crossorigin />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f3f5f9;
+        -webkit-font-smoothing: antialiased;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #151820;
+        }
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+      /* This pink keeps a contrast of 3 on the page, on cards and on the navigation, in both schemes. */
+      :focus-visible {
+        outline: 2px solid #f34770;
+        outline-offset: 2px;
+      }
+      /* A text input's frame shows its focus. */
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
+      @font-face {
+        font-family: Icons;
+        src: url('/icons.woff2') format('woff2');
+        font-display: block;
+      }
+      [data-glyph] {
+        display: inline-block;
+        flex: none;
+        width: 1em;
+        height: 1em;
+        font-family: Icons;
+        font-weight: 400;
+        line-height: 1;
+        user-select: none;
+      }
+      [data-glyph]::before {
+        content: attr(data-glyph);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Horse Marketplace needs JavaScript. Please turn it on and reload the page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
