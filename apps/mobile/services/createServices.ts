@@ -27,7 +27,7 @@ export interface Device {
 function createSharedServices(device: Device) {
   const { baseUrl, storage, vault, clock, openSocket } = device;
   const network = createNetwork(createTransport(baseUrl, device.fetch, clock), clock);
-  const session = createSession(network.transport, storage, vault);
+  const session = createSession(network, storage, vault);
   const api = createApi(network.transport, session);
   const queryClient = createQueryClient(network);
   const cache = persistQueries(queryClient, session, storage, clock);

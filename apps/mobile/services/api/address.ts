@@ -1,2 +1,2 @@
 /** Inlined when the app is bundled. The default suits a simulator beside `npm start`. */
-export const serverAddress = (process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000').replace(/\/+$/, '');
+export const serverAddress = (process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:4000').replace(/\/+$/, '');

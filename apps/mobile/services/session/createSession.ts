@@ -1,7 +1,7 @@
 import type { Account, Credentials, Registration, SignedIn } from '@horse-marketplace/domain/schemas/accounts';
 import { createStore } from 'zustand/vanilla';
 import { ApiError, hasStatus } from '../api/ApiError';
-import type { Transport } from '../api/transport';
+import type { Network } from '../network/createNetwork';
 import {
   accountPrefix,
   keysUnder,
@@ -25,7 +25,8 @@ export type Session = ReturnType<typeof createSession>;
 const profileKey = (accountId: string) => `${accountPrefix(accountId)}profile`;
 const tokensOf = ({ user, accessToken, refreshToken }: SignedIn) => ({ accountId: user.id, accessToken, refreshToken });
 
-export function createSession(transport: Transport, storage: KeyValueStorage, vault: TokenVault) {
+export function createSession(network: Network, storage: KeyValueStorage, vault: TokenVault) {
+  const { transport } = network;
   const store = createStore<SessionState>(() => ({ status: 'restoring', account: null, expiredEmail: null }));
   const signOutTasks = new Set<(accountId: string) => unknown>();
   let tokens: Tokens | null = null;
@@ -98,13 +99,23 @@ export function createSession(transport: Transport, storage: KeyValueStorage, va
     return renewal.accessToken;
   }
 
+  /** Until the server hears of a sign-out it keeps pushing to this phone, so one made offline is told later. */
+  function revoke(refreshToken: string) {
+    transport('POST', '/auth/logout', { body: { refreshToken } }).catch(() => {
+      const stopWaiting = network.store.subscribe(({ offline }) => {
+        if (offline) return;
+        stopWaiting();
+        revoke(refreshToken);
+      });
+    });
+  }
+
   /** Takes effect at once, online or not, and erases all that this device holds for the account. */
   async function signOut() {
     const leaving = tokens;
     if (!leaving) return;
     become(null, null);
-    // Unheard, this leaves a sign-in on the server whose tokens nobody holds.
-    transport('POST', '/auth/logout', { body: { refreshToken: leaving.refreshToken } }).catch(() => {});
+    revoke(leaving.refreshToken);
     await keep(null);
     await Promise.allSettled([...signOutTasks].map(async (task) => task(leaving.accountId)));
     await keysUnder(storage, accountPrefix(leaving.accountId))
