@@ -18,8 +18,8 @@ export const listings = pgTable(
     type: text().$type<ListingType>(),
     name: text(),
     breed: text().$type<BreedId>(),
-    disciplines: text().$type<Discipline>().array().notNull().default([]),
-    traits: text().$type<Trait>().array().notNull().default([]),
+    disciplines: text().array().$type<Discipline[]>().notNull().default([]),
+    traits: text().array().$type<Trait[]>().notNull().default([]),
     birthYear: smallint(),
     heightInches: smallint(),
     sex: text().$type<Sex>(),
@@ -53,3 +53,18 @@ export const listingCounter = pgTable('listing_counter', {
   only: boolean().primaryKey().default(true),
   version: bigint({ mode: 'number' }).notNull(),
 });
+
+/** The prices that a published listing had before its present one, from which "Reduced" is measured. */
+export const pastPrices = pgTable(
+  'past_prices',
+  {
+    listingId: uuid()
+      .notNull()
+      .references(() => listings.id),
+    pricePence: integer().notNull(),
+    endedAt: moment().notNull(),
+  },
+  (table) => [index().on(table.listingId)],
+);
+
+export type ListingRow = typeof listings.$inferSelect;

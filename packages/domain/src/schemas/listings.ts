@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LISTING_TYPES } from '../choices';
-import { MEDIA_LIMITS, TEXT_LIMITS } from '../limits';
+import { MAX_PAGE_SIZE, MEDIA_LIMITS, PAGE_SIZE, TEXT_LIMITS } from '../limits';
 import { LISTING_STATUSES } from '../listingRules';
 import { sellerSummary } from './accounts';
 import { breed, county, discipline, heightHands, id, instant, pricePence, sex, text, trait } from './common';
@@ -38,6 +38,13 @@ export const listingChanges = listingFields.extend({
     .array(id)
     .max(MEDIA_LIMITS.photo.count + MEDIA_LIMITS.video.count)
     .optional(),
+});
+
+const BAD_LIMIT = `The limit must be 1 to ${MAX_PAGE_SIZE}`;
+
+export const ownListingsQuery = z.object({
+  cursor: z.string().optional(),
+  limit: z.coerce.number(BAD_LIMIT).int(BAD_LIMIT).min(1, BAD_LIMIT).max(MAX_PAGE_SIZE, BAD_LIMIT).default(PAGE_SIZE),
 });
 
 /** An active listing as a Browse card shows it. */

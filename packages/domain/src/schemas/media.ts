@@ -21,6 +21,17 @@ export const mediaItem = cover.extend({
   durationSec: z.int().nullable(),
 });
 
+const BAD_POSITION = 'Position must be a whole number, 0 to 999';
+
+/** The fields sent beside an uploaded file. A form sends each as text. */
+export const uploadFields = z.object({
+  id: id.optional().describe("The client's own id for the item, so that a retry is harmless"),
+  listingId: id,
+  kind: mediaKind.optional(),
+  position: z.coerce.number(BAD_POSITION).int(BAD_POSITION).min(0, BAD_POSITION).max(999, BAD_POSITION).optional(),
+});
+
+export type UploadFields = z.infer<typeof uploadFields>;
 export type MediaKind = z.infer<typeof mediaKind>;
 export type Cover = z.infer<typeof cover>;
 export type MediaItem = z.infer<typeof mediaItem>;
