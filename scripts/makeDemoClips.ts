@@ -6,8 +6,10 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { FEATURED } from '../apps/server/src/demo/featured';
 import { composeClip } from '../apps/server/src/demo/pictures/compose';
+import { framed } from '../apps/server/src/demo/pictures/svg';
 
 const FOLDER = join(import.meta.dirname, '../apps/server/demo-clips');
+const PIXELS_WIDE = 640;
 const STRIDES = 6;
 const FRAMES_PER_STRIDE = 16;
 const INPUT = '-v error -y -f image2pipe -framerate 24 -i -';
@@ -23,7 +25,13 @@ for (const [key, { horse, clip }] of FEATURED) {
     STRIDES,
     FRAMES_PER_STRIDE,
   );
-  const frames = await Promise.all(drawings.map((svg) => sharp(Buffer.from(svg)).png().toBuffer()));
+  const frames = await Promise.all(
+    drawings.map((drawing) =>
+      sharp(Buffer.from(framed(drawing, PIXELS_WIDE)))
+        .png()
+        .toBuffer(),
+    ),
+  );
   const file = join(FOLDER, `${key}.mp4`);
   execFileSync('ffmpeg', [...`${INPUT} ${OUTPUT}`.split(' '), file], { input: Buffer.concat(frames) });
   console.log(file);
