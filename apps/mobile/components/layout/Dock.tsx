@@ -74,6 +74,7 @@ const useStyles = themedStyles((colours) => ({
   lit: { backgroundColor: colours.navGlow },
   badge: { position: 'absolute', top: -space.xs, left: space.xl },
   plus: {
+    marginTop: -space.md,
     width: size.field,
     height: size.field,
     alignItems: 'center',
