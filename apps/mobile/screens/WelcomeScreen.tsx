@@ -6,7 +6,7 @@ import { useSessionStatus } from '@/hooks/useAccount';
 import { useGoBack } from '@/hooks/useGo';
 import { useServices } from '@/hooks/useServices';
 
-const INVITATION = 'Save horses, message owners and list your own.';
+const INVITATION = 'Save, message and list horses.';
 const EXPIRED = 'Your sign-in has ended. Sign in again to carry on.';
 
 export function WelcomeScreen() {

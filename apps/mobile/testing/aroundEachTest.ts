@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { closeApps } from './phone';
 
@@ -13,7 +13,7 @@ console.error = (...logged) => {
   if (!String(logged[0]).includes('not wrapped in act')) logError(...logged);
 };
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   closeApps();
 });

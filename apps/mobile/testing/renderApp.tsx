@@ -1,4 +1,4 @@
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanupAsync, render } from '@testing-library/react-native';
 import { ServicesContext } from '@/hooks/useServices';
 import { App } from '../App';
 import { createPhone } from './phone';
@@ -8,7 +8,7 @@ import { createPhone } from './phone';
  * earlier call restarts the app on it. Welcome opens by itself only with `firstLaunch`.
  */
 export async function renderApp({ as = null, phone = createPhone(), firstLaunch = false } = {}) {
-  cleanup();
+  await cleanupAsync();
   if (!firstLaunch) phone.disk.set('device:launch', JSON.stringify({ welcomed: true }));
   const services = as ? await phone.launchAs(as) : phone.launch();
   render(

@@ -21,9 +21,11 @@ export function WelcomeFrame({ children }: { children: ReactNode }) {
     <View role="main" style={styles.screen}>
       <Image source={picture} alt="" accessible={false} contentPosition="top" style={StyleSheet.absoluteFill} />
       <FormScroll contentContainerStyle={[styles.content, { paddingTop: top + space.lg }]}>
-        <Text variant="heading" weight="bold">
-          {PRODUCT_NAME}
-        </Text>
+        {!wide && (
+          <Text variant="heading" weight="bold">
+            {PRODUCT_NAME}
+          </Text>
+        )}
         <View style={[styles.stage, wide && styles.besidePicture]}>
           <View style={[styles.card, Platform.OS === 'web' && frost]}>{children}</View>
         </View>
