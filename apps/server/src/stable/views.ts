@@ -1,0 +1,90 @@
+import type { Favourite } from '@horse-marketplace/domain/schemas/stable';
+import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { sellerSummaryColumns, toSellerSummary } from '../accounts/views';
+import { listings } from '../listings/tables';
+import { cardColumns, coverOf, shareUrlOf, toHorseCard } from '../listings/views';
+import { fileName } from '../media/fileNames';
+import { media, type MediaRow } from '../media/tables';
+import { toMediaItem } from '../media/views';
+import type { Context } from '../platform/context';
+import type { Queryable } from '../platform/database/database';
+import { fileUrl } from '../platform/files/fileUrl';
+import { favourites } from './tables';
+
+const listingColumns = {
+  ...cardColumns,
+  status: listings.status,
+  disciplines: listings.disciplines,
+  traits: listings.traits,
+  colour: listings.colour,
+  loanTerms: listings.loanTerms,
+  publicSlug: listings.publicSlug,
+};
+
+/** A full Stable has up to 2,000 photos, which cost far less as one value for each horse than as rows. */
+const photoKeys = sql<string>`array_to_string(array(
+  select ${media.key} from ${media}
+  where ${media.listingId} = ${listings.id} and ${media.kind} = 'photo'
+  order by ${media.position}, ${media.arrival}
+), ' ')`;
+
+/** A Stable, newest first, or one horse of it, in two queries. */
+export async function readFavourites(
+  { settings, clock }: Context,
+  db: Queryable,
+  userId: string,
+  onlyListingId?: string,
+): Promise<Favourite[]> {
+  const chosen = and(
+    eq(favourites.userId, userId),
+    isNull(favourites.removedAt),
+    onlyListingId ? eq(favourites.listingId, onlyListingId) : undefined,
+  );
+  const rows = await db
+    .select({
+      createdAt: favourites.createdAt,
+      note: favourites.note,
+      savedPricePence: favourites.savedPricePence,
+      row: listingColumns,
+      seller: sellerSummaryColumns,
+      photoKeys,
+    })
+    .from(favourites)
+    .innerJoin(listings, eq(listings.id, favourites.listingId))
+    .innerJoin(users, eq(users.id, listings.sellerId))
+    .where(chosen)
+    .orderBy(desc(favourites.createdAt));
+  const videoRows = await db
+    .select(getTableColumns(media))
+    .from(favourites)
+    .innerJoin(media, and(eq(media.listingId, favourites.listingId), eq(media.kind, 'video')))
+    .where(chosen)
+    .orderBy(media.position, media.arrival);
+
+  const videos = new Map<string, MediaRow[]>(rows.map(({ row }) => [row.id, []]));
+  for (const video of videoRows) videos.get(video.listingId)?.push(video);
+  const now = clock.now();
+
+  // Only a published listing can be saved, and publishing needs each fact that is asserted here.
+  return rows.map(({ row, seller, photoKeys, createdAt, note, savedPricePence }): Favourite => {
+    const { id, status } = row;
+    const saved = { listingId: id, createdAt: createdAt.toISOString(), note, savedPricePence, conversationId: null };
+    if (status === 'paused' || status === 'removed') {
+      const cover = coverOf(settings, row);
+      return { ...saved, available: false, listing: { view: 'unavailable', id, name: row.name!, status, cover } };
+    }
+    const listing = Object.assign(toHorseCard(settings, row, now), {
+      status: 'active' as const,
+      disciplines: row.disciplines,
+      traits: row.traits,
+      colour: row.colour!,
+      loanTerms: row.loanTerms,
+      seller: toSellerSummary(settings, seller),
+      shareUrl: shareUrlOf(settings, row.publicSlug!),
+      photoUrls: (photoKeys.match(/\S+/g) ?? []).map((key) => fileUrl(settings, fileName(key, 'whole'))),
+      videos: videos.get(id)!.map((video) => toMediaItem(settings, video)),
+    });
+    return { ...saved, available: true, listing };
+  });
+}
