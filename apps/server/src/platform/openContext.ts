@@ -33,7 +33,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
   const files = s3 ? openS3Store(s3, tempDir) : await openDiskStore(filesDir);
   const connection = databaseUrl
     ? openPostgres(databaseUrl)
-    : await openEmbedded(overrides.embedded ?? { folder: join(dataDir, 'database') });
+    : await openEmbedded(overrides.embedded ?? { folder: join(dataDir, 'database') }, log);
   const { db } = connection;
 
   try {

@@ -1,15 +1,22 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
 import { notFound } from '../apiError';
 
 /** Expo puts a hash of the content in the name of each bundle and asset. */
 const HASHED = /[.-][0-9a-f]{32}[.@]/;
 
-/** A browser asking for a page. The app shows its own screen for a path that it does not know. */
-const wantsPage = ({ method, headers, url }: FastifyRequest) =>
-  (method === 'GET' || method === 'HEAD') && headers.accept?.includes('text/html') && !/^[^?]*\.\w+(\?|$)/.test(url);
+/** The app's own sections, which also open for a client that does not ask for HTML, such as a link preview. */
+const APP_PATH =
+  /^\/(horse|stable|compare|inbox|conversation|enquire|my-listings|sell|seller|saved-searches|account|welcome|(forgot|reset)-password)(\/|$)/;
+
+/** A browser gets the app at any other path too, and the app shows its own "not found" screen. */
+function wantsPage({ method, headers, url }: FastifyRequest) {
+  const [path = ''] = url.split('?');
+  if ((method !== 'GET' && method !== 'HEAD') || extname(path)) return false;
+  return APP_PATH.test(path) || headers.accept?.includes('text/html');
+}
 
 /** Serves the exported web app, where there is one, and answers whatever no route matched. */
 export async function serveWebApp(app: FastifyInstance, webDir: string) {
