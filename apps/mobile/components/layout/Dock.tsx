@@ -57,6 +57,9 @@ export function Dock({ current, onReselect }: { current: string | undefined; onR
 const useStyles = themedStyles((colours) => ({
   dock: { flexDirection: 'row', backgroundColor: colours.nav },
   slot: {
+    borderRadius: radius.field,
+    // The window would cut off a focus ring drawn outside.
+    outlineOffset: -2,
     flex: 1,
     height: size.dock,
     alignItems: 'center',
