@@ -15,7 +15,7 @@ export const formatAge = (age: number): string => (age < 1 ? 'Under 1' : `${age}
 export function readAge(typed: string): Reading<number> {
   const text = tidyTyped(typed);
   if (text === 'under 1') return accepted(0);
-  const [, years] = /^(-?\d+)[ -]?(?:y[./]?o|y|(?:yrs?|years?)(?:[ -]?old)?)?\.?$/.exec(text) ?? [];
+  const [, years] = /^(?:aged? ?)?(-?\d+)[ -]?(?:y[./]?o|y|(?:yrs?|years?)(?:[ -]?old)?)?\.?$/.exec(text) ?? [];
   if (!years) return refused('Enter an age in whole years, such as 8');
   return !years.startsWith('-') && Number(years) <= MAX_AGE ? accepted(Number(years)) : refused(AGE_OUT_OF_RANGE);
 }

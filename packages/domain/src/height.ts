@@ -30,11 +30,16 @@ const inRange = (inches: number): Reading<number> =>
   inches >= MIN_INCHES && inches <= MAX_INCHES ? accepted(inchesToHands(inches)) : refused(OUT_OF_RANGE);
 
 const METRIC = /^(-?\d+(?:[.,]\d+)?) ?(cms?|centimet(?:re|er)s?|m|metres?|meters?)\.?$/;
-const HANDS = /^(-?\d+)(?:(?: ?(?:[.,':]|hh?|hands?) ?| )(\d+) ?(?:"|''|in)?)? ?(?:h\.?h?|hands?(?: high)?)?\.?$/;
+/** Shetlands and miniatures are measured in inches. */
+const INCHES = /^(\d{2}) ?(?:"|''|ins?|inch(?:es)?)\.?$/;
+const HANDS = /^(-?\d+)(?:(?: ?(?:[.,':·-]|hh?|hands?) ?| )(\d+) ?(?:"|''|in)?)? ?(?:h\.?h?|hands?(?: high)?)?\.?$/;
 
 /** Reads a height as people type it (`15.2hh`, `15'2`, `148cm`), giving hands. */
 export function readHeight(typed: string): Reading<number> {
-  const text = tidyTyped(typed);
+  const text = tidyTyped(typed).replace(/^(\d)m(\d\d)$/, '$1.$2m');
+
+  const [, wholeInches] = INCHES.exec(text) ?? [];
+  if (wholeInches) return inRange(Number(wholeInches));
 
   const [, measure, unit] = METRIC.exec(text) ?? [];
   if (measure && unit) {

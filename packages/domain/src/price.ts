@@ -14,9 +14,9 @@ export function formatPrice(pence: number): string {
 export const priceOrLoan = (pricePence: number | null): string =>
   pricePence === null ? 'Loan' : formatPrice(pricePence);
 
-const DECORATION = /^(?:£|gbp) ?| ?(?:£|gbp|pounds?)?(?: ?(?:o\.?v?\.?n\.?o\.?|or near(?:est)? offer))?$/g;
+const DECORATION = /^(?:£|gbp) ?| ?(?:£|gbp|pounds?)?(?: ?(?:o\.?v?\.?n\.?o\.?|or near(?:est)? offer))?\.?$/g;
 const POUNDS = /^(\d+|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?: \d{3})+)(?:\.(\d{1,2}))?$/;
-const THOUSANDS = /^(\d+)(?:\.(\d{1,3}))? ?k$/;
+const THOUSANDS = /^(\d+)(?:\.(\d{1,3}))? ?(?:k|grand)$/;
 
 /** Joins digits as text, since `19.99 * 100` is not a whole number. */
 const scale = (whole: string, fraction: string | undefined, places: number): number =>

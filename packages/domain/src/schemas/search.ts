@@ -75,7 +75,7 @@ export const searchRequest = z
       toNumber,
     ),
     cursor: z.string('That is not a valid cursor').optional(),
-    facets: z.stringbool('Facets must be true or false').optional(),
+    ...fromText({ facets: z.stringbool('Facets must be true or false') }, (given) => given),
   })
   .superRefine(checkRanges);
 

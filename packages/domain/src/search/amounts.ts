@@ -17,7 +17,7 @@ export interface Amount {
 
 const SPELT = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 const AGE_UNIT = String.raw`(?:years?|yrs?)(?:[ -]?olds?)?|y[./ ]?o|y`;
-const HEIGHT_UNIT = String.raw`hands?(?: high)?|h\.?h|h[0-3]?|"|cms?|centimet(?:re|er)s?|met(?:re|er)s?|m`;
+const HEIGHT_UNIT = String.raw`hands?(?: high)?|h\.?h|h[0-3]?|"|inch(?:es)?|cms?|centimet(?:re|er)s?|met(?:re|er)s?|m`;
 const PRICE_UNIT = 'k|grand|pounds?|quid|gbp';
 const NUMBER = String.raw`\d{1,9}(?:[.,':]\d{1,3}){0,3}|(?:${SPELT.join('|')})(?=[ -](?:years?|yrs?|yo)\b)`;
 
@@ -51,6 +51,6 @@ export const inThousands = (unit: string): boolean => unit === 'k' || unit === '
 
 export function readAmount(measure: Measure, number: string, unit: string): Reading<number> {
   if (measure === 'age') return readAge(number);
-  if (measure === 'height') return readHeight(number + (unit === '"' ? '' : unit));
+  if (measure === 'height') return readHeight(number + unit);
   return readPrice(number + (inThousands(unit) ? 'k' : ''));
 }
