@@ -9,10 +9,12 @@ import { openPostgres } from './database/postgres';
 import { openDiskStore, unfinishedFolder } from './files/diskStore';
 import { removeLeftovers } from './files/leftovers';
 import { openS3Store } from './files/s3Store';
+import { toApiError } from './http/errors';
 import { createLog, type Log } from './log';
 import { createRateLimits } from './rateLimits';
 import { loadSigningSecret } from './secret';
 import type { Settings } from './settings';
+import { SetupError } from './setupError';
 import { createSweeps } from './sweeps';
 
 interface Overrides {
@@ -57,6 +59,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     return { settings, db, files, clock, bus, log, sweeps, limits, secret, close };
   } catch (error) {
     await connection.close();
-    throw error;
+    const unreachable = databaseUrl && toApiError(error).status === 503;
+    throw unreachable ? new SetupError('The database at DATABASE_URL cannot be reached. Is it running?') : error;
   }
 }

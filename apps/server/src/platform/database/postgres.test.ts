@@ -4,7 +4,9 @@ import { verifyAccessToken, watchSignIn } from '../../accounts/access';
 import { hasPostgres, startPostgres } from '../../testing/postgres';
 import { startTestServer } from '../../testing/testServer';
 import { toApiError } from '../http/errors';
+import { openContext } from '../openContext';
 import { RATE_LIMITS } from '../rateLimits';
+import { readSettings } from '../settings';
 
 const eventually = (check) => vi.waitFor(check, { timeout: 30_000 });
 
@@ -50,8 +52,10 @@ describe.skipIf(!hasPostgres)('two servers on one PostgreSQL', () => {
     const [jo, sam] = [await first.signUp(), await first.signUp()];
     const [joEnded, samEnded] = [await watchOnSecond(jo), await watchOnSecond(sam)];
     const { db } = first.context;
-    await db.execute(sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity where query like 'listen %'`);
+    await second.request('GET', '/me', { as: jo });
+    // Deleted with no event, as if the event had been sent during the gap.
     await db.execute(sql`delete from sessions where user_id = ${jo.id}`);
+    await db.execute(sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity where query like 'listen %'`);
     await eventually(() => expect(joEnded).toHaveBeenCalledOnce());
     expect(samEnded).not.toHaveBeenCalled();
   });
@@ -96,6 +100,8 @@ describe.skipIf(!hasPostgres)('two servers on one PostgreSQL', () => {
       (await second.request('POST', '/auth/refresh', { body: jo })).statusCode,
     ];
     expect(await statuses()).toEqual([503, 503, 503]);
+    const env = { DATABASE_URL: postgres.url, DATA_DIR: first.context.settings.dataDir };
+    await expect(openContext(readSettings(env))).rejects.toThrow('DATABASE_URL cannot be reached');
     await postgres.start();
     expect(await statuses()).toEqual([200, 200, 200]);
   });

@@ -3,7 +3,7 @@ import parseRange from 'range-parser';
 import * as z from 'zod';
 import { ApiError, notFound } from '../apiError';
 import type { Feature } from '../context';
-import { isFileKey } from './fileStore';
+import { isFileKey, type ByteRange } from './fileStore';
 
 const CONTENT_TYPES: Record<string, string> = {
   '.jpg': 'image/jpeg',
@@ -14,6 +14,8 @@ const CONTENT_TYPES: Record<string, string> = {
   '.mov': 'video/quicktime',
   '.webm': 'video/webm',
 };
+
+const gone = () => notFound('That file is no longer here');
 
 /** The one range asked for. HTTP lets a server answer any other kind of request with the whole file. */
 function requestedRange(header: string | undefined, size: number) {
@@ -27,6 +29,12 @@ function requestedRange(header: string | undefined, size: number) {
 }
 
 export const fileRoutes: Feature = async (app, { context: { files } }) => {
+  // A file may be deleted between the look at its size and its opening.
+  const read = (key: string, range?: ByteRange) =>
+    files.read(key, range).catch(async (error: unknown) => {
+      throw (await files.size(key)) === null ? gone() : error;
+    });
+
   app.route({
     method: ['GET', 'HEAD'],
     url: '/files/:key',
@@ -34,14 +42,14 @@ export const fileRoutes: Feature = async (app, { context: { files } }) => {
     async handler({ params: { key }, headers, method }, reply) {
       const type = CONTENT_TYPES[extname(key)];
       const size = type && isFileKey(key) ? await files.size(key) : null;
-      if (size === null) throw notFound('That file is no longer here');
+      if (size === null) throw gone();
 
       // The bytes under a key never change, so the key is its own entity tag.
       const caching = { etag: `"${key}"`, 'cache-control': 'public, max-age=86400, immutable' };
       if (headers['if-none-match'] === caching.etag) return reply.code(304).headers(caching).send();
 
       const range = requestedRange(headers.range, size);
-      const body = method === 'HEAD' ? undefined : await files.read(key, range);
+      const body = method === 'HEAD' ? undefined : await read(key, range);
       if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
       return reply
         .headers({ ...caching, 'content-type': type, 'accept-ranges': 'bytes' })

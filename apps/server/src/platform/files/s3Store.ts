@@ -14,7 +14,9 @@ export function openS3Store({ url, ...credentials }: NonNullable<Settings['s3']>
   const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
 
   async function send(method: string, path: string, init: RequestInit = {}, alsoAccepted?: number) {
-    const response = await client.fetch(url + path, { ...init, method }).catch((cause: unknown) => {
+    // Unless told that there can be no redirect, fetch keeps a copy of the whole body in memory.
+    const options = { ...init, method, redirect: 'error', window: null } as const;
+    const response = await client.fetch(url + path, options).catch((cause: unknown) => {
       throw new FileStoreUnavailableError('The S3 store cannot be reached', { cause });
     });
     if (response.ok || response.status === alsoAccepted) return response;
