@@ -36,7 +36,7 @@ const numbers = {
 
 function checkRanges(bounds: Bounds, context: z.RefinementCtx) {
   for (const [measure, [min, max]] of Object.entries(RANGES)) {
-    if ((bounds[min] ?? 0) > (bounds[max] ?? Infinity)) {
+    if ((bounds[min] ?? -Infinity) > (bounds[max] ?? Infinity)) {
       context.addIssue({ code: 'custom', path: [min], message: `The minimum ${measure} is above the maximum` });
     }
   }

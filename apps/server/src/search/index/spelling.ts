@@ -1,3 +1,4 @@
+import { BREED_NAMES } from '@horse-marketplace/domain/breeds';
 import { readKeywords, type Term } from '@horse-marketplace/domain/search/keywords';
 import { phraseBook } from '@horse-marketplace/domain/search/phrases';
 import { evenOut, foldText } from '@horse-marketplace/domain/text';
@@ -7,6 +8,8 @@ import type { ListingIndex } from './listingIndex';
 const CORRECTABLE = /^[a-z]{5,30}$/;
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const PHRASE_WORDS = new Set([...phraseBook().keys()].flatMap((phrase) => phrase.split(' ')));
+/** Some aliases are misspellings themselves, and a correction should not offer one if the name is as near. */
+const BREED_WORDS = new Set(Object.values(BREED_NAMES).map(foldText));
 
 /** Every spelling that is one letter added, lost, changed or swapped away. */
 function neighboursOf(word: string): string[] {
@@ -24,7 +27,7 @@ function neighboursOf(word: string): string[] {
 function nearestWord(index: ListingIndex, word: string): string | undefined {
   const rank = (text: string) =>
     index.count({ kind: 'word', text }) +
-    (index.liveCount + 1) * (Number(PHRASE_WORDS.has(text)) + Number(phraseBook().has(text)));
+    (index.liveCount + 1) * [PHRASE_WORDS, phraseBook(), BREED_WORDS].filter((known) => known.has(text)).length;
   const [best] = neighboursOf(word)
     .filter((text) => PHRASE_WORDS.has(text) || index.words.has(text))
     .map((text) => ({ text, rank: rank(text) }))
