@@ -11,6 +11,7 @@
     <meta name="theme-color" content="#f3f5f9" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#151820" media="(prefers-color-scheme: dark)" />
     <title>Horse Marketplace</title>
+    <script src="/headStart.js" defer></script>
     <link rel="preload" href="/icons.woff2" as="font" type="font/woff2" crossorigin />
     <style>
       html,

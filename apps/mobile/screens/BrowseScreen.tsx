@@ -1,14 +1,9 @@
-import { View } from 'react-native';
+import { BrowseView } from '@/components/browse/BrowseView';
 import { Page } from '@/components/layout/Page';
-import { TopBar } from '@/components/layout/TopBar';
-import { space } from '@/constants/metrics';
+import { useBrowseSearch } from '@/hooks/useBrowseSearch';
+import type { RouteProps } from '@/types/navigation';
 
-export function BrowseScreen() {
-  return (
-    <Page>
-      <View style={{ padding: space.lg }}>
-        <TopBar />
-      </View>
-    </Page>
-  );
+export function BrowseScreen({ route }: RouteProps<'Browse'>) {
+  const { search, edit } = useBrowseSearch(route.params);
+  return <Page>{search && <BrowseView search={search} edit={edit} />}</Page>;
 }

@@ -1,10 +1,13 @@
+import { ScrollView } from 'react-native';
+import { SavedSearchList } from '@/components/browse/SavedSearchList';
 import { StackHeader } from '@/components/layout/headings';
 import { Page } from '@/components/layout/Page';
 
-export function SavedSearchesScreen() {
-  return (
-    <Page>
-      <StackHeader title="Saved searches" />
-    </Page>
-  );
-}
+export const SavedSearchesScreen = () => (
+  <Page narrow>
+    <StackHeader title="Saved searches" />
+    <ScrollView>
+      <SavedSearchList />
+    </ScrollView>
+  </Page>
+);

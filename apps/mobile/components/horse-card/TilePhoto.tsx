@@ -1,0 +1,67 @@
+import type { HorseCard } from '@horse-marketplace/domain/schemas/listings';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Photo } from '@/components/ui/Photo';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { radius, size, space } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/useTheme';
+import type { Flag } from './cardWording';
+
+export const PHOTO_SHAPE = 4 / 3;
+
+interface Props {
+  horse: HorseCard;
+  flags: Flag[];
+  compact?: boolean;
+}
+
+export function TilePhoto({ horse: { cover, photoCount, videoCount }, flags, compact }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, compact && styles.compact]}>
+      <Photo uri={cover.cardUrl} thumbhash={cover.thumbhash} style={StyleSheet.absoluteFill} />
+      <View style={styles.flags}>
+        {flags.map((flag) => (
+          <Tag key={flag.label} small {...flag} />
+        ))}
+      </View>
+      <View style={styles.media}>
+        <Icon name="camera" size="sm" colour="white" />
+        <Text variant="micro" colour="white">
+          {photoCount}
+        </Text>
+        {videoCount > 0 && (
+          <>
+            <Icon name="play" size="sm" colour="white" />
+            <Text variant="micro" colour="white">
+              {videoCount}
+            </Text>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  frame: {
+    aspectRatio: PHOTO_SHAPE,
+    justifyContent: 'space-between',
+    padding: space.lg - 2,
+    borderRadius: radius.photo,
+    overflow: 'hidden',
+  },
+  compact: { padding: space.sm, borderRadius: radius.row },
+  flags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginRight: size.target },
+  media: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colours.scrim,
+  },
+}));
