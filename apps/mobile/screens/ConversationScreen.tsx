@@ -1,10 +1,7 @@
-import { StackHeader } from '@/components/layout/headings';
-import { Page } from '@/components/layout/Page';
+import { ConversationPage } from '@/components/chat/ConversationPage';
+import { useConversation } from '@/hooks/useConversation';
+import type { RouteProps } from '@/types/navigation';
 
-export function ConversationScreen() {
-  return (
-    <Page>
-      <StackHeader title="Conversation" />
-    </Page>
-  );
+export function ConversationScreen({ route }: RouteProps<'Conversation'>) {
+  return <ConversationPage {...useConversation(route.params.id)} />;
 }

@@ -1,10 +1,7 @@
-import { StackHeader } from '@/components/layout/headings';
-import { Page } from '@/components/layout/Page';
+import { ConversationPage } from '@/components/chat/ConversationPage';
+import { useEnquiry } from '@/hooks/useConversation';
+import type { RouteProps } from '@/types/navigation';
 
-export function EnquireScreen() {
-  return (
-    <Page>
-      <StackHeader title="Conversation" />
-    </Page>
-  );
+export function EnquireScreen({ route }: RouteProps<'Enquire'>) {
+  return <ConversationPage {...useEnquiry(route.params.listingId)} />;
 }

@@ -21,3 +21,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+jest.mock('expo-notifications', () => require('./notifications').expoNotifications);
