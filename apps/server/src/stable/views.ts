@@ -1,7 +1,8 @@
 import type { Favourite } from '@horse-marketplace/domain/schemas/stable';
-import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { sellerSummaryColumns, toSellerSummary } from '../accounts/views';
+import { conversations } from '../chat/tables';
 import { listings } from '../listings/tables';
 import { cardColumns, coverOf, shareUrlOf, toHorseCard } from '../listings/views';
 import { fileName } from '../media/fileNames';
@@ -29,6 +30,12 @@ const photoKeys = sql<string>`array_to_string(array(
   order by ${media.position}, ${media.arrival}
 ), ' ')`;
 
+const ownerMessaged = and(
+  eq(conversations.listingId, favourites.listingId),
+  eq(conversations.buyerId, favourites.userId),
+  gt(conversations.buyerSentSeq, 0),
+);
+
 /** A Stable, newest first, or one horse of it, in two queries. */
 export async function readFavourites(
   { settings, clock }: Context,
@@ -46,6 +53,7 @@ export async function readFavourites(
       createdAt: favourites.createdAt,
       note: favourites.note,
       savedPricePence: favourites.savedPricePence,
+      conversationId: conversations.id,
       row: listingColumns,
       seller: sellerSummaryColumns,
       photoKeys,
@@ -53,6 +61,7 @@ export async function readFavourites(
     .from(favourites)
     .innerJoin(listings, eq(listings.id, favourites.listingId))
     .innerJoin(users, eq(users.id, listings.sellerId))
+    .leftJoin(conversations, ownerMessaged)
     .where(chosen)
     .orderBy(desc(favourites.createdAt));
   const videoRows = await db
@@ -67,9 +76,9 @@ export async function readFavourites(
   const now = clock.now();
 
   // Only a published listing can be saved, and publishing needs each fact that is asserted here.
-  return rows.map(({ row, seller, photoKeys, createdAt, note, savedPricePence }): Favourite => {
+  return rows.map(({ row, seller, photoKeys, createdAt, note, savedPricePence, conversationId }): Favourite => {
     const { id, status } = row;
-    const saved = { listingId: id, createdAt: createdAt.toISOString(), note, savedPricePence, conversationId: null };
+    const saved = { listingId: id, createdAt: createdAt.toISOString(), note, savedPricePence, conversationId };
     if (status === 'paused' || status === 'removed') {
       const cover = coverOf(settings, row);
       return { ...saved, available: false, listing: { view: 'unavailable', id, name: row.name!, status, cover } };
