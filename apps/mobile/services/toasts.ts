@@ -6,10 +6,13 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const toastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+/** `lift` is the height of a bar that floats above the dock, which a toast must not cover. */
+export const toastStore = create<{ toast: Toast | null; lift: number }>(() => ({ toast: null, lift: 0 }));
 
 /** Shows a brief message in place of any that is showing. */
 export const showToast = (message: string, options?: Omit<Toast, 'message'>) =>
   toastStore.setState({ toast: { message, ...options } });
 
 export const hideToast = () => toastStore.setState({ toast: null });
+
+export const liftToasts = (lift: number) => toastStore.setState({ lift });

@@ -15,8 +15,8 @@ const DECIDE_MS = 8000;
 /** Shows whatever `showToast` raised, clear of the dock and of a page's footer. */
 export function ToastHost() {
   const styles = useStyles();
-  const { toast } = useStore(toastStore);
-  const bottom = useSafeAreaInsets().bottom + size.dock + space.xl;
+  const { toast, lift } = useStore(toastStore);
+  const bottom = useSafeAreaInsets().bottom + size.dock + space.xl + lift;
   return (
     <View aria-live="polite" style={[styles.host, { bottom }]}>
       {toast && <ToastBar toast={toast} />}

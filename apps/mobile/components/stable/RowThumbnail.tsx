@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { DiscButton } from '@/components/ui/DiscButton';
+import { Icon } from '@/components/ui/Icon';
+import { Link } from '@/components/ui/Link';
+import { Photo } from '@/components/ui/Photo';
+import { radius, space } from '@/constants/metrics';
+import { useColours } from '@/hooks/useTheme';
+import type { StableEntry } from '@/types/stable';
+
+interface Props {
+  entry: StableEntry;
+  side: number;
+  onPlay: () => void;
+}
+
+export function RowThumbnail({ entry: { available, listing }, side, onPlay }: Props) {
+  const { block } = useColours();
+  const square = [styles.rounded, { width: side, height: side }];
+  const { id, name, cover } = listing;
+  const photo = cover && <Photo uri={cover.thumbUrl} thumbhash={cover.thumbhash} style={square} />;
+
+  if (!available) {
+    return (
+      <View style={[square, styles.centred, { backgroundColor: block }]}>
+        {photo ? <View style={styles.greyed}>{photo}</View> : <Icon name="image-outline" size="xl" colour="outline" />}
+      </View>
+    );
+  }
+  return (
+    <View>
+      {/* The words beside it lead to the same place, so a keyboard or screen reader need not stop twice. */}
+      <Link to={{ screen: 'Horse', params: { id } }} aria-hidden tabIndex={-1}>
+        {photo}
+      </Link>
+      {!!listing.videos?.length && (
+        <DiscButton
+          icon="play"
+          label={`Play videos of ${name}`}
+          variant="onPhoto"
+          style={styles.play}
+          onPress={onPlay}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rounded: { borderRadius: radius.row },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  greyed: { opacity: 0.4, filter: 'grayscale(1)' },
+  play: { position: 'absolute', right: space.xs, bottom: space.xs },
+});
