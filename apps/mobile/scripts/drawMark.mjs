@@ -1,4 +1,4 @@
-// Draws the app's icons from assets/mark.svg. Run it again after changing the mark.
+// Draws the app's icons and pictures from the SVG files in assets. Run it again after changing one.
 import { Buffer } from 'node:buffer';
 import sharp from 'sharp';
 
@@ -21,3 +21,4 @@ await draw('icon.png', { side: 1024, share: 0.64, background: BLACK });
 await draw('adaptive-icon.png', { side: 1024, share: 0.42, background: CLEAR });
 await draw('splash.png', { side: 512, share: 0.62, background: CLEAR });
 await draw('favicon.png', { side: 96, share: 0.76, background: BLACK, corner: 0.22 });
+await sharp('assets/standing-horse.svg', { density: 288 }).png({ palette: true }).toFile('assets/standing-horse.png');

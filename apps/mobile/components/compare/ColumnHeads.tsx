@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { Link } from '@/components/ui/Link';
+import { Text } from '@/components/ui/Text';
+import { size } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/useTheme';
+import type { SavedHorse } from '@/types/stable';
+import { columns } from './columns';
+
+/** The names, which stay pinned while the rows scroll beneath them. Each leads to its profile. */
+export function ColumnHeads({ horses }: { horses: SavedHorse[] }) {
+  const styles = useStyles();
+  return (
+    <View style={[columns.row, styles.heads]}>
+      {horses.map(({ id, name }) => (
+        <Link key={id} to={{ screen: 'Horse', params: { id } }} style={[columns.column, styles.name]}>
+          <Text weight="bold" numberOfLines={2}>
+            {name}
+          </Text>
+        </Link>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  heads: { borderBottomWidth: 1, borderColor: colours.rule, backgroundColor: colours.card },
+  name: { justifyContent: 'center', minHeight: size.target },
+}));

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, space } from '@/constants/metrics';
+import type { Cell, ComparisonRow } from '@/utils/comparison';
+import { columns } from './columns';
+import { HeightDrawing } from './HeightDrawing';
+
+const LINES_BEFORE_OPENING = 4;
+
+interface Props {
+  row: ComparisonRow;
+  cell: Cell;
+  last: boolean;
+  /** Opens the note, or the whole of a loan's terms. */
+  onOpen?: () => void;
+}
+
+export function ComparisonCell({ row: { label, kind, same, cells }, cell, last, onOpen }: Props) {
+  const { entry, text, detail, good, blank } = cell;
+  const quiet = (same && kind !== 'note') || blank;
+  const spoken = `${label}: ${[entry.listing.name, text, detail].filter(Boolean).join(', ')}`;
+  const words = (
+    <View style={kind === 'height' && styles.inline}>
+      <Text
+        variant={kind === 'price' ? 'subheading' : 'body'}
+        weight={quiet || kind === 'note' ? 'regular' : kind === 'price' ? 'bold' : 'medium'}
+        colour={quiet ? 'muted' : good && !detail ? 'good' : 'text'}
+        style={!!onOpen && blank && styles.underlined}
+      >
+        {text}
+      </Text>
+      {!!detail && (
+        <Text
+          variant="small"
+          weight={good ? 'bold' : 'regular'}
+          colour={good ? 'good' : 'muted'}
+          numberOfLines={onOpen && LINES_BEFORE_OPENING}
+        >
+          {detail}
+        </Text>
+      )}
+      {onOpen && kind === 'price' && (
+        <Text variant="small" weight="medium" style={styles.underlined}>
+          See terms
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <View role="cell" accessible={!onOpen} aria-label={spoken} style={columns.column}>
+      {kind === 'height' && (
+        <View style={!last && styles.acrossGap}>
+          <HeightDrawing
+            hands={entry.listing.heightHands}
+            tallest={Math.max(...cells.map((other) => other.entry.listing.heightHands))}
+          />
+        </View>
+      )}
+      {onOpen ? (
+        <Touchable aria-label={spoken} aria-haspopup="dialog" style={styles.opener} onPress={onOpen}>
+          {words}
+        </Touchable>
+      ) : (
+        words
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  underlined: { textDecorationLine: 'underline' },
+  opener: { minHeight: size.target },
+  // So that the ground is one unbroken line.
+  acrossGap: { marginRight: -space.sm },
+});

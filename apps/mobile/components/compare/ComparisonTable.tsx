@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { NoteSheet } from '@/components/stable/NoteSheet';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/useTheme';
+import type { SavedHorse } from '@/types/stable';
+import type { Cell, ComparisonRow } from '@/utils/comparison';
+import { columns } from './columns';
+import { ComparisonCell } from './ComparisonCell';
+
+export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
+  const styles = useStyles();
+  const [noteOn, setNoteOn] = useState<string>();
+  const [termsOf, setTermsOf] = useState<SavedHorse>();
+
+  function openerFor({ kind }: ComparisonRow, { entry }: Cell) {
+    if (kind === 'note') return () => setNoteOn(entry.listingId);
+    return kind === 'price' && entry.listing.loanTerms ? () => setTermsOf(entry.listing) : undefined;
+  }
+
+  return (
+    <>
+      <View role="table" aria-label="The horses side by side">
+        {rows.map((row) => (
+          <View key={row.label} role="row" style={styles.row}>
+            <Text role="rowheader" variant="micro" colour="muted" style={styles.label}>
+              {row.label}
+            </Text>
+            <View style={columns.row}>
+              {row.cells.map((cell, index) => (
+                <ComparisonCell
+                  key={cell.entry.listingId}
+                  row={row}
+                  cell={cell}
+                  last={index === row.cells.length - 1}
+                  onOpen={openerFor(row, cell)}
+                />
+              ))}
+            </View>
+          </View>
+        ))}
+      </View>
+      <NoteSheet listingId={noteOn} onClose={() => setNoteOn(undefined)} />
+      <Sheet open={!!termsOf} title={`Loan terms for ${termsOf?.name}`} onClose={() => setTermsOf(undefined)}>
+        <Text selectable>{termsOf?.loanTerms}</Text>
+      </Sheet>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  row: { gap: 2, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colours.rule },
+  label: { textTransform: 'uppercase', letterSpacing: 0.6 },
+}));
