@@ -23,3 +23,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('expo-notifications', () => require('./notifications').expoNotifications);
+
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: require('react-native').View }));

@@ -49,7 +49,7 @@ function BesideFilters(props: SearchProps) {
         Browse horses and ponies
       </Text>
       <View style={styles.filters}>
-        {parts?.FilterColumn ? (
+        {parts ? (
           <parts.FilterColumn search={props.search} onChange={(search) => props.edit(() => search)} />
         ) : (
           <Loading label="Loading filters" style={styles.comingFilters}>

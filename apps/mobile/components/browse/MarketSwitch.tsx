@@ -45,7 +45,13 @@ export function MarketSwitch({ search, edit, summary }: SearchProps & { summary?
 const EDGE = space.xs / 2;
 
 const useStyles = themedStyles((colours) => ({
-  track: { flexDirection: 'row', padding: EDGE, borderRadius: radius.panel, backgroundColor: colours.block },
+  track: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    padding: EDGE,
+    borderRadius: radius.panel,
+    backgroundColor: colours.block,
+  },
   side: {
     flex: 1,
     alignItems: 'center',

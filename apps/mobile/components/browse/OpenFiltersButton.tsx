@@ -25,7 +25,7 @@ export function OpenFiltersButton({ search, edit }: SearchProps) {
           setOpen(true);
         }}
       />
-      {parts?.FilterSheet && (
+      {parts && (
         <parts.FilterSheet
           visible={open}
           search={search}

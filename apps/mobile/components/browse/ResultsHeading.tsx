@@ -55,6 +55,7 @@ export function ResultsHeading({ search, edit, results }: SearchProps & { result
             icon="navigate-outline"
             title="Your county"
             subject="County"
+            lead="From "
             note="Each horse then shows roughly how far away it is. This stays on your device, and hides no horses."
             choices={COUNTY_CHOICES}
             value={homeCounty}

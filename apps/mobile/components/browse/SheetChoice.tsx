@@ -15,6 +15,8 @@ interface Props<Value extends string> {
   title: string;
   /** What is being chosen, where that is not the title. */
   subject?: string;
+  /** Goes before the chosen value on the button. */
+  lead?: string;
   note?: string;
   choices: readonly Choice<Value>[];
   value: Value | null;
@@ -25,7 +27,7 @@ interface Props<Value extends string> {
 
 /** A quiet button that shows one choice, and opens a sheet of the others. */
 export function SheetChoice<Value extends string>(props: Props<Value>) {
-  const { icon, title, subject = title, note, choices, value, onChange, unset } = props;
+  const { icon, title, subject = title, lead = '', note, choices, value, onChange, unset } = props;
   const [open, setOpen] = useState(false);
   const close = useCallback(() => setOpen(false), []);
   const chosen = choices.find((choice) => choice.value === value)?.label;
@@ -40,14 +42,14 @@ export function SheetChoice<Value extends string>(props: Props<Value>) {
   return (
     <>
       <Touchable
-        aria-label={chosen && `${title}: ${chosen}`}
+        aria-label={chosen && `${title}: ${lead}${chosen}`}
         aria-haspopup="dialog"
         style={styles.button}
         onPress={() => setOpen(true)}
       >
         <Icon name={icon} size="sm" colour={ink} />
         <Text variant="small" weight="medium" colour={ink} numberOfLines={1}>
-          {chosen ?? unset?.prompt}
+          {chosen ? lead + chosen : unset?.prompt}
         </Text>
       </Touchable>
       <Sheet

@@ -6,6 +6,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { radius, size, space } from '@/constants/metrics';
 import { themedStyles } from '@/hooks/useTheme';
+import type { IconName } from '@/types/icons';
 import type { Flag } from './cardWording';
 
 export const PHOTO_SHAPE = 4 / 3;
@@ -15,6 +16,15 @@ interface Props {
   flags: Flag[];
   compact?: boolean;
 }
+
+const Tally = ({ icon, count }: { icon: IconName; count: number }) => (
+  <View style={useStyles().tally}>
+    <Icon name={icon} size="sm" colour="white" />
+    <Text variant="micro" colour="white">
+      {count}
+    </Text>
+  </View>
+);
 
 export function TilePhoto({ horse: { cover, photoCount, videoCount }, flags, compact }: Props) {
   const styles = useStyles();
@@ -27,18 +37,8 @@ export function TilePhoto({ horse: { cover, photoCount, videoCount }, flags, com
         ))}
       </View>
       <View style={styles.media}>
-        <Icon name="camera" size="sm" colour="white" />
-        <Text variant="micro" colour="white">
-          {photoCount}
-        </Text>
-        {videoCount > 0 && (
-          <>
-            <Icon name="play" size="sm" colour="white" />
-            <Text variant="micro" colour="white">
-              {videoCount}
-            </Text>
-          </>
-        )}
+        <Tally icon="camera" count={photoCount} />
+        {videoCount > 0 && <Tally icon="play" count={videoCount} />}
       </View>
     </View>
   );
@@ -54,11 +54,11 @@ const useStyles = themedStyles((colours) => ({
   },
   compact: { padding: space.sm, borderRadius: radius.row },
   flags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginRight: size.target },
+  tally: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   media: {
     flexDirection: 'row',
-    alignItems: 'center',
     alignSelf: 'flex-start',
-    gap: space.xs,
+    gap: space.sm,
     paddingHorizontal: space.sm + 2,
     paddingVertical: space.xs,
     borderRadius: radius.pill,
