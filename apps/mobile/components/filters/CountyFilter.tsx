@@ -5,7 +5,7 @@ import { ChoiceList } from '@/components/ui/ChoiceList';
 import type { FilterEdits } from '@/hooks/useFilterEdits';
 import { useHomeCounty } from '@/hooks/useHomeCounty';
 import { COUNTY_CHOICES } from '@/utils/choiceGroups';
-import { chipStyles } from './ChipChoices';
+import { chipStyles } from '@/components/ui/ChipChoices';
 
 const NEARBY_MILES = 50;
 

@@ -9,7 +9,7 @@ import { space } from '@/constants/metrics';
 import type { FilterEdits } from '@/hooks/useFilterEdits';
 import { BREED_CHOICES } from '@/utils/choiceGroups';
 import { describeFilter } from '@/utils/searchWording';
-import { ChipChoices } from './ChipChoices';
+import { ChipChoices } from '@/components/ui/ChipChoices';
 import { CountyFilter } from './CountyFilter';
 import { RangeBoxes } from './RangeBoxes';
 import { RangeSlider } from './RangeSlider';

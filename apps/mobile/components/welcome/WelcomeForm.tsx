@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { showServerError } from '@/components/forms/showServerError';
+import { showServerError } from '@/services/api/showServerError';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';

@@ -36,7 +36,7 @@ function encode(body: unknown, token?: string): RequestInit {
   return { headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) };
 }
 
-function decode(status: number, text: string): unknown {
+export function decodeReply(status: number, text: string): unknown {
   let reply: unknown;
   try {
     reply = text === '' ? undefined : JSON.parse(text);
@@ -60,7 +60,7 @@ export function createTransport(baseUrl: string, send: typeof fetch, clock: Cloc
     try {
       const init = { method, signal: request.signal, ...encode(body, token) };
       const response = await send(baseUrl + path + queryString(query), init);
-      return decode(response.status, await response.text()) as Reply;
+      return decodeReply(response.status, await response.text()) as Reply;
     } catch (error) {
       if (error instanceof ApiError) throw error;
       throw ApiError.unanswered(signal?.aborted ? 'dropped' : request.signal.aborted ? 'timeout' : 'unreachable');

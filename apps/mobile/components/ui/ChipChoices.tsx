@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
+import { Chip } from './Chip';
 import { space } from '@/constants/metrics';
 
 interface Props<Value extends string> {

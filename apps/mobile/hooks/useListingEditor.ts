@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { missingForPublish } from '@horse-marketplace/domain/listingRules';
+import type { OwnListing } from '@horse-marketplace/domain/schemas/listings';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm, type Resolver } from 'react-hook-form';
+import { useStore } from 'zustand';
+import type { Services } from '@/services/createServices';
+import { createListingWrites } from '@/services/listings/listingQueries';
+import { createPush } from '@/services/push/createPush';
+import { showToast } from '@/services/toasts';
+import { createMediaTray } from '@/services/uploads/createMediaTray';
+import { showFaults, showServerError } from '@/services/api/showServerError';
+import {
+  listingFormSchema,
+  typedListingOf,
+  withoutHidden,
+  type ReadListing,
+  type TypedListing,
+} from '@/utils/listingForm';
+import { useGo, useGoBack } from './useGo';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useServices } from './useServices';
+
+export type ListingEditor = ReturnType<typeof useListingEditor>;
+
+/** The first pick or save creates the draft. The id is ours, so asking again after a lost reply is harmless. */
+function openDraft(services: Services, id: string, listing: OwnListing | undefined, onCreated?: () => void) {
+  let exists = !!listing;
+  async function ensure() {
+    if (exists) return;
+    await services.api.post('/listings', { id });
+    exists = true;
+    services.get(createListingWrites).refresh(id);
+    onCreated?.();
+  }
+  return { ensure, tray: createMediaTray(services, id, listing?.media ?? [], ensure) };
+}
+
+/** `listing` is what was stored when the editor opened, or nothing for a new horse. */
+export function useListingEditor(id: string, listing: OwnListing | undefined, onCreated?: () => void) {
+  const services = useServices();
+  const navigation = useNavigation();
+  const go = useGo();
+  const goBack = useGoBack();
+  const [{ ensure, tray }] = useState(() => openDraft(services, id, listing, onCreated));
+  const [pressed, setPressed] = useState<'save' | 'publish'>();
+  const published = !!listing && listing.status !== 'draft';
+
+  const resolver: Resolver<TypedListing, unknown, ReadListing> = (typed, ...rest) =>
+    zodResolver(listingFormSchema(new Date(services.clock.now()), listing?.birthYear))(withoutHidden(typed), ...rest);
+  const form = useForm({
+    resolver,
+    mode: 'onTouched',
+    defaultValues: typedListingOf(listing ?? { county: services.session.store.getState().account?.county }),
+  });
+
+  const unsent = useStore(tray.store, ({ items }) =>
+    (['failed', 'sending'] as const).find((state) => items.some((item) => item.state === state)),
+  );
+  const reordered = useStore(tray.store, (state) => state.reordered);
+  const leave = useLeaveGuard(form.formState.isDirty || reordered || !!unsent);
+
+  async function store(fields: ReadListing, publish: boolean) {
+    const writes = services.get(createListingWrites);
+    const photoCount = tray.store.getState().items.filter(({ kind }) => kind === 'photo').length;
+    const missing = publish || published ? missingForPublish({ ...fields, photoCount }) : {};
+    const ready = Object.keys(missing).length === 0;
+    // A draft is saved whatever it lacks. A published listing is never left incomplete.
+    if (ready || !published) {
+      const typed = form.getValues();
+      await ensure();
+      await writes.change(id, {
+        ...fields,
+        mediaOrder: tray.storedOrder(),
+        ...(publish && ready && { status: 'active' }),
+      });
+      form.reset(typed, { keepValues: true, keepSubmitCount: true, keepIsSubmitted: true });
+      tray.orderSaved();
+    }
+    if (!ready) return showFaults(form, missing);
+
+    showToast(publish ? 'Published' : published ? 'Changes saved' : 'Draft saved');
+    if (publish) {
+      leave(() => navigation.dispatch(StackActions.replace('Horse', { id })));
+      void services.get(createPush).offer();
+    } else if (tray.store.getState().items.every(({ state }) => state === 'stored')) {
+      leave(published ? goBack : () => go({ screen: 'MyListings' }));
+    }
+  }
+
+  function submit(action: 'save' | 'publish') {
+    setPressed(action);
+    return form.handleSubmit((fields) =>
+      store(fields, action === 'publish').catch((error) => showServerError(form, error)),
+    )();
+  }
+
+  return { form, tray, published, unsent, busy: form.formState.isSubmitting ? pressed : undefined, submit };
+}
