@@ -1,0 +1,56 @@
+import type { Seller } from '@horse-marketplace/domain/schemas/accounts';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HorseTile } from '@/components/horse-card/HorseTile';
+import { NotLoaded } from '@/components/ui/NotLoaded';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/metrics';
+import { useSearchResults } from '@/hooks/useSearchResults';
+import { useWidthClass } from '@/hooks/useWidthClass';
+import { countHorses } from '@/utils/searchWording';
+import { SellerIntro } from './SellerIntro';
+
+const HALF_GAP = space.md / 2;
+
+export function SellerHorses({ seller }: { seller: Seller }) {
+  const { columns, compact, gutter } = useWidthClass();
+  const { bottom } = useSafeAreaInsets();
+  const { horses, summary, status, more, loadMore, retryMore, refresh } = useSearchResults({ sellerId: seller.id });
+  const waiting = status === 'ready' ? more : status;
+  return (
+    <FlashList
+      data={horses}
+      numColumns={columns + 1}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <HorseTile horse={item} compact={compact} />
+        </View>
+      )}
+      onEndReached={loadMore}
+      onEndReachedThreshold={2}
+      contentContainerStyle={{ paddingHorizontal: gutter - HALF_GAP, paddingBottom: bottom }}
+      ListHeaderComponent={
+        <View style={[styles.cell, styles.header]}>
+          <SellerIntro seller={seller} />
+          {summary && (
+            <Text variant="subheading" heading={2}>
+              {summary.total ? `${countHorses(summary.total, {})} available` : 'No horses available at the moment'}
+            </Text>
+          )}
+        </View>
+      }
+      ListFooterComponent={
+        waiting ? (
+          <NotLoaded offline={waiting === 'offline'} failed={waiting === 'failed'} retry={more ? retryMore : refresh} />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: HALF_GAP, paddingBottom: space.lg },
+  header: { gap: space.lg },
+});
