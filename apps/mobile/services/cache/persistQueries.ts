@@ -42,7 +42,8 @@ export function persistQueries(client: QueryClient, session: Session, storage: K
     const place = placeOf(query);
     const { data, dataUpdatedAt: updatedAt } = query.state;
     if (data === undefined || (place.owner && place.owner !== session.accountId())) return;
-    await disk.write(place, firstPages(data), { keepLongest: query.meta?.persist === 'longest', updatedAt });
+    const { forDisk = firstPages } = query.meta ?? {};
+    await disk.write(place, forDisk(data as never), { keepLongest: query.meta?.persist === 'longest', updatedAt });
   }
 
   /** Writes now what is waiting to be written. */

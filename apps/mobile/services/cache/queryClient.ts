@@ -7,6 +7,8 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** Keeps the query on disk for use offline. When room runs out, `longest` is the last to go. */
       persist?: true | 'longest';
+      /** Picks the part to keep, of data that can grow without limit. */
+      forDisk?: (data: never) => unknown;
     };
   }
 }
