@@ -12,6 +12,10 @@ import { useServices } from '@/hooks/useServices';
 import type { AvailableEntry, UnavailableEntry } from '@/types/stable';
 import { changeSinceSaved } from '@/utils/stableList';
 
+/** A line that wraps between its facts, after a dot, and inside only the first of them. */
+const dotted = (first: string, ...rest: string[]) =>
+  [first, ...rest.map((fact) => fact.replace(' ', '\u00a0'))].join('\u00a0· ');
+
 export function AvailableFacts({ entry }: { entry: AvailableEntry }) {
   const { id, name, pricePence, heightHands, birthYear, sex, breed, county } = entry.listing;
   const age = ageOf(birthYear, new Date(useServices().clock.now()));
@@ -32,10 +36,10 @@ export function AvailableFacts({ entry }: { entry: AvailableEntry }) {
         )}
       </View>
       <Text variant="small" weight="medium">
-        {`${formatHands(heightHands)} · ${formatAge(age)} · ${SEX_NAMES[sex]}`}
+        {dotted(formatHands(heightHands), formatAge(age), SEX_NAMES[sex])}
       </Text>
       <Text variant="small" colour="muted">
-        {`${BREED_NAMES[breed]} · ${county}`}
+        {dotted(BREED_NAMES[breed], county)}
       </Text>
     </Link>
   );

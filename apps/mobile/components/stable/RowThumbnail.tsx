@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { DiscButton } from '@/components/ui/DiscButton';
 import { Icon } from '@/components/ui/Icon';
 import { Link } from '@/components/ui/Link';
 import { Photo } from '@/components/ui/Photo';
-import { radius, space } from '@/constants/metrics';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, size, space } from '@/constants/metrics';
 import { useColours } from '@/hooks/useTheme';
 import type { StableEntry } from '@/types/stable';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function RowThumbnail({ entry: { available, listing }, side, onPlay }: Props) {
-  const { block } = useColours();
+  const { block, scrim } = useColours();
   const square = [styles.rounded, { width: side, height: side }];
   const { id, name, cover } = listing;
   const photo = cover && <Photo uri={cover.thumbUrl} thumbhash={cover.thumbhash} style={square} />;
@@ -33,13 +33,11 @@ export function RowThumbnail({ entry: { available, listing }, side, onPlay }: Pr
         {photo}
       </Link>
       {!!listing.videos?.length && (
-        <DiscButton
-          icon="play"
-          label={`Play videos of ${name}`}
-          variant="onPhoto"
-          style={styles.play}
-          onPress={onPlay}
-        />
+        <Touchable aria-label={`Play videos of ${name}`} style={[styles.play, styles.centred]} onPress={onPlay}>
+          <View style={[styles.disc, styles.centred, { backgroundColor: scrim }]}>
+            <Icon name="play" size="sm" colour="white" />
+          </View>
+        </Touchable>
       )}
     </View>
   );
@@ -49,5 +47,6 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: radius.row },
   centred: { alignItems: 'center', justifyContent: 'center' },
   greyed: { opacity: 0.4, filter: 'grayscale(1)' },
-  play: { position: 'absolute', right: space.xs, bottom: space.xs },
+  play: { position: 'absolute', right: 0, bottom: 0, width: size.target, height: size.target },
+  disc: { width: space.xxl, height: space.xxl, borderRadius: radius.pill },
 });

@@ -13,6 +13,7 @@ import { NoteSheet } from './NoteSheet';
 import { RemovedNotice } from './RemovedNotice';
 import { StableRow } from './StableRow';
 import { StableTools } from './StableTools';
+import { VideoSheet } from './VideoSheet';
 
 const THUMBNAIL = { compact: 104, roomy: 128 };
 /** How far a tick's target reaches beyond its box, which lines up with the gutter. */
@@ -86,6 +87,7 @@ export const StableList = memo(function StableList({ entries }: { entries: Stabl
         }
       />
       <NoteSheet listingId={noting} onClose={() => setNoting(undefined)} />
+      <VideoSheet listingId={playing} onClose={() => setPlaying(undefined)} />
     </View>
   );
 });

@@ -1,11 +1,12 @@
 import { TEXT_LIMITS } from '@horse-marketplace/domain/limits';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceList } from '@/components/ui/ChoiceList';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { maxWidth, radius, space } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/useTheme';
 import { STABLE_ORDERS, type StableOrder } from '@/utils/stableList';
 
 const CHOICES = Object.entries(STABLE_ORDERS).map(([value, { label }]) => ({ value: value as StableOrder, label }));
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export function StableTools({ typed, onType, order, onOrder }: Props) {
+  const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
   const close = () => setChoosing(false);
   const { short } = STABLE_ORDERS[order];
@@ -53,8 +55,8 @@ export function StableTools({ typed, onType, order, onOrder }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, maxWidth: maxWidth.dialog },
   search: { flexGrow: 1, flexBasis: maxWidth.card / 2 },
-  sort: { borderRadius: radius.row, paddingHorizontal: space.md },
-});
+  sort: { borderRadius: radius.row, paddingHorizontal: space.md, borderColor: colours.rule },
+}));
