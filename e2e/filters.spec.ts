@@ -1,7 +1,6 @@
-import { expectAccessible } from './support/steps';
+import { expectAccessible, horseLink } from './support/steps';
 import { expect, test } from './support/test';
 
-const card = (page, name) => page.getByRole('link', { name: new RegExp(`^${name}`) });
 const openFilters = (page) => page.getByRole('button', { name: /^Filters/ }).click();
 
 test.beforeEach(async ({ market }) => {
@@ -20,13 +19,13 @@ test.beforeEach(async ({ market }) => {
 
 test('Acceptance check 4: height min 16.0 shows only the 16.3 listing', async ({ page }) => {
   await page.goto('/');
-  await expect(card(page, 'Smaller')).toBeVisible();
+  await expect(horseLink(page, 'Smaller')).toBeVisible();
   await openFilters(page);
   await page.getByRole('textbox', { name: 'Min height' }).fill('16.0');
   await page.getByRole('button', { name: 'Apply · 1 horse' }).click();
 
-  await expect(card(page, 'Smaller')).toBeHidden();
-  await expect(card(page, 'Taller')).toBeVisible();
+  await expect(horseLink(page, 'Smaller')).toBeHidden();
+  await expect(horseLink(page, 'Taller')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Filters, 1 active' })).toBeVisible();
 });
 
@@ -74,19 +73,19 @@ test('on a wide screen each option shows what it would give, and applies at once
   await page.getByRole('button', { name: /^County/ }).click();
   await page.getByRole('searchbox', { name: 'Search county' }).fill('kent');
   await page.getByRole('checkbox', { name: /^Kent/ }).click();
-  await expect(card(page, 'Taller')).toBeHidden();
+  await expect(horseLink(page, 'Taller')).toBeHidden();
   await page.getByRole('radio', { name: /^\+ 50 miles\s*2$/ }).click();
-  await expect(card(page, 'Taller')).toBeVisible();
+  await expect(horseLink(page, 'Taller')).toBeVisible();
 
   await page.getByRole('button', { name: /^Breed or type/ }).click();
   await page.getByRole('searchbox', { name: 'Search breed or type' }).fill('wb');
   await page.getByRole('checkbox', { name: /^Warmblood\s*1$/ }).click();
-  await expect(card(page, 'Smaller')).toBeHidden();
+  await expect(horseLink(page, 'Smaller')).toBeHidden();
   await expectAccessible(page);
 
   await page.getByRole('form', { name: 'Filters' }).getByRole('button', { name: 'Clear filters' }).click();
   await page.getByRole('button', { name: /^Suitability/ }).click();
   await page.getByRole('checkbox', { name: /^Novice ride\s*1$/ }).click();
-  await expect(card(page, 'Taller')).toBeHidden();
-  await expect(card(page, 'Smaller')).toBeVisible();
+  await expect(horseLink(page, 'Taller')).toBeHidden();
+  await expect(horseLink(page, 'Smaller')).toBeVisible();
 });

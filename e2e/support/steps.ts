@@ -29,3 +29,12 @@ export async function expectAccessible(page) {
     }).toPass({ timeout: 20_000 });
   }
 }
+
+/** A horse's card or row. */
+export const horseLink = (page, name) => page.getByRole('link', { name: new RegExp(`^${name}`) });
+
+export const openTab = (page, name) =>
+  page
+    .getByRole('navigation')
+    .getByRole('link', { name: new RegExp(`^${name}`) })
+    .click();
