@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { BlockedPerson } from '@/components/chat/BlockedPerson';
-import { NotLoaded } from '@/components/chat/NotLoaded';
+import { NotLoaded } from '@/components/ui/NotLoaded';
 import { StackHeader } from '@/components/layout/headings';
 import { Page } from '@/components/layout/Page';
 import { EmptyCard } from '@/components/ui/EmptyCard';

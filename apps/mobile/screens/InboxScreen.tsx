@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 import { INBOX_THUMB_SIZE, InboxRow } from '@/components/chat/InboxRow';
 import { inboxRows, type InboxEntry } from '@/components/chat/inboxRows';
-import { NotLoaded } from '@/components/chat/NotLoaded';
+import { NotLoaded } from '@/components/ui/NotLoaded';
 import { PageHeading } from '@/components/layout/headings';
 import { Page } from '@/components/layout/Page';
 import { Button } from '@/components/ui/Button';

@@ -9,6 +9,7 @@ import { Page } from '@/components/layout/Page';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { KeyboardSpace } from '@/components/ui/keyboard';
 import { Notice } from '@/components/ui/Notice';
+import { NotLoaded } from '@/components/ui/NotLoaded';
 import { space } from '@/constants/metrics';
 import { useBlocking } from '@/hooks/useBlocking';
 import type { ConversationState } from '@/hooks/useConversation';
@@ -18,7 +19,6 @@ import type { Topic } from '@/types/chat';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { MessageList } from './MessageList';
-import { NotLoaded } from './NotLoaded';
 import type { ThreadHandle } from './ThreadScroll';
 
 function ClosedNotice({ reason, person }: { reason: ClosedReason; person: Person }) {

@@ -23,8 +23,8 @@ export function InboxRow({ topic, preview, when, failed, unread }: Omit<InboxEnt
     <Link to={to} aria-label={label} style={styles.row}>
       <HorseThumb cover={horse.cover} size={INBOX_THUMB_SIZE} />
       <View style={styles.words}>
-        <View style={[styles.line, styles.wrapping]}>
-          <Text variant="subheading" weight={unread > 0 ? 'bold' : undefined} numberOfLines={1} style={styles.name}>
+        <View style={styles.top}>
+          <Text variant="subheading" weight={unread > 0 ? 'bold' : undefined} numberOfLines={2} style={styles.fill}>
             {horse.name}
           </Text>
           <View style={styles.line}>
@@ -40,7 +40,7 @@ export function InboxRow({ topic, preview, when, failed, unread }: Omit<InboxEnt
           </Text>
         )}
         <View style={styles.line}>
-          <Text colour={unread > 0 ? 'text' : 'muted'} numberOfLines={1} style={styles.preview}>
+          <Text colour={unread > 0 ? 'text' : 'muted'} numberOfLines={1} style={styles.fill}>
             {oneLine}
           </Text>
           {unread > 0 && <View style={styles.dot} />}
@@ -60,8 +60,7 @@ const useStyles = themedStyles((colours) => ({
   },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
-  name: { flexGrow: 1, flexBasis: '60%' },
-  preview: { flex: 1 },
+  top: { flexDirection: 'row', alignItems: 'baseline', columnGap: space.sm },
+  fill: { flex: 1 },
   dot: { width: space.md, height: space.md, borderRadius: radius.pill, backgroundColor: colours.accentFill },
 }));

@@ -5,7 +5,7 @@ import type { Context } from '../platform/context';
 /** JSON leaves out symbol keys, so what is under this one reaches only the process that published it. */
 export const IN_THIS_PROCESS = Symbol('in this process');
 
-export interface MessageEvent {
+interface MessageEvent {
   messageId: string;
   senderId: string;
   recipientId: string;

@@ -38,7 +38,7 @@ export async function readInbox(
 
   const [places, unreadConversations] = await Promise.all([
     unionAll(pageAs(buyerId), pageAs(sellerId))
-      .orderBy(desc(lastMessageAt), desc(conversations.id))
+      .orderBy(sql`last_message_at desc, id desc`)
       .limit(limit + 1),
     db.$count(conversations, unread),
   ]);

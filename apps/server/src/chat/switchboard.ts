@@ -3,6 +3,7 @@ import { CLOSE_CODES } from '@horse-marketplace/domain/chatRules';
 import type { ServerFrame } from '@horse-marketplace/domain/schemas/chat';
 import { eq } from 'drizzle-orm';
 import { once } from 'node:events';
+import { signInEnded } from '../accounts/sessions';
 import type { Context } from '../platform/context';
 import { localPushes } from '../push/recordingSender';
 import { readPushes } from '../push/views';
@@ -33,14 +34,20 @@ export function openSwitchboard(context: Context) {
     return toMessage(row!);
   }
 
+  async function readPush(sessionId: string, messageId: string) {
+    const [push] = await readPushes(context, sessionId, messageId);
+    if (!push) throw signInEnded();
+    return push;
+  }
+
   const subscriptions = [
     newMessages(context).subscribe(({ messageId, senderId, recipientId, [IN_THIS_PROCESS]: local }) => {
       const parties = [recipientId, senderId].flatMap(connectionsOf).filter((other) => other !== local?.origin);
       tell(parties, async () => ({ type: 'message', message: local?.message ?? (await readMessage(messageId)) }));
     }),
-    localPushes(context).subscribe(({ userId, sessionId, messageId }) => {
+    localPushes(context).subscribe(({ userId, sessionId, messageId, [IN_THIS_PROCESS]: local }) => {
       const phone = connectionsOf(userId).filter(({ caller }) => caller?.sessionId === sessionId);
-      tell(phone, async () => ({ type: 'push', push: (await readPushes(context, sessionId, messageId))[0]! }));
+      tell(phone, async () => ({ type: 'push', push: local ?? (await readPush(sessionId, messageId)) }));
     }),
     inboxChanges(context).subscribe(({ userId, sessionId }) => {
       const others = connectionsOf(userId).filter(({ caller }) => caller?.sessionId !== sessionId);

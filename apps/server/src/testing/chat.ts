@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
+import { sendMessage } from '../chat/sendMessage';
 import { publishHorse } from './horses';
 
 /** A real socket to a test server, which keeps each frame that it receives. */
@@ -68,3 +69,10 @@ export async function startConversation(server) {
   const { id } = (await enquire(server, buyer, horse)).json();
   return { id, buyer, seller, horse };
 }
+
+/** Sends a message with no socket. */
+export const say = (server, sender, conversationId, body) =>
+  sendMessage(server.context, { conversationId, senderId: sender.id, clientId: randomUUID(), body });
+
+export const givePushToken = (server, as, pushToken = randomUUID()) =>
+  server.request('PATCH', '/me', { as, body: { pushToken } });
