@@ -16,6 +16,7 @@ export const RATE_LIMITS = {
   conversations: { max: 100, windowMs: HOUR, what: 'new conversations' },
   uploads: { max: 600, windowMs: HOUR, what: 'uploads' },
   reports: { max: 30, windowMs: HOUR, what: 'reports' },
+  exports: { max: 20, windowMs: HOUR, what: 'downloads of your data' },
 } as const;
 
 export type LimitName = keyof typeof RATE_LIMITS;
