@@ -39,7 +39,7 @@ export function CompareBar({ height, onHeight }: { height: number; onHeight: (he
         <View style={styles.ticked}>
           {ticked.map(({ listingId, listing: { name, cover } }) => (
             <Touchable key={listingId} aria-label={`Untick ${name}`} onPress={() => toggle(listingId)}>
-              <Photo uri={cover.thumbUrl} thumbhash={cover.thumbhash} style={styles.thumbnail} />
+              <Photo uri={cover.thumbUrl} style={styles.thumbnail} />
             </Touchable>
           ))}
           {!ready && (

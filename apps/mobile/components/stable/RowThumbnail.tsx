@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { Link } from '@/components/ui/Link';
 import { Photo } from '@/components/ui/Photo';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, size, space } from '@/constants/metrics';
+import { useGo } from '@/hooks/useGo';
 import { useColours } from '@/hooks/useTheme';
 import type { StableEntry } from '@/types/stable';
 
@@ -15,9 +15,11 @@ interface Props {
 
 export function RowThumbnail({ entry: { available, listing }, side, onPlay }: Props) {
   const { block, scrim } = useColours();
+  const go = useGo();
   const square = [styles.rounded, { width: side, height: side }];
   const { id, name, cover } = listing;
-  const photo = cover && <Photo uri={cover.thumbUrl} thumbhash={cover.thumbhash} style={square} />;
+  // Thumbnails are fetched ahead, so decoding a blurred preview for each would only slow the first screen.
+  const photo = cover && <Photo uri={cover.thumbUrl} style={square} />;
 
   if (!available) {
     return (
@@ -29,9 +31,9 @@ export function RowThumbnail({ entry: { available, listing }, side, onPlay }: Pr
   return (
     <View>
       {/* The words beside it lead to the same place, so a keyboard or screen reader need not stop twice. */}
-      <Link to={{ screen: 'Horse', params: { id } }} aria-hidden tabIndex={-1}>
+      <Touchable aria-hidden tabIndex={-1} onPress={() => go({ screen: 'Horse', params: { id } })}>
         {photo}
-      </Link>
+      </Touchable>
       {!!listing.videos?.length && (
         <Touchable aria-label={`Play videos of ${name}`} style={[styles.play, styles.centred]} onPress={onPlay}>
           <View style={[styles.disc, styles.centred, { backgroundColor: scrim }]}>

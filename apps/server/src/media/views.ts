@@ -12,7 +12,12 @@ export const toCover = (settings: Settings, key: string, thumbhash: string): Cov
   thumbhash,
 });
 
-export const toMediaItem = (settings: Settings, row: MediaRow): MediaItem => ({
+export type ShownMedia = Pick<
+  MediaRow,
+  'id' | 'kind' | 'key' | 'thumbhash' | 'videoFile' | 'position' | 'width' | 'height' | 'durationSec'
+>;
+
+export const toMediaItem = (settings: Settings, row: ShownMedia): MediaItem => ({
   ...toCover(settings, row.key, row.thumbhash),
   id: row.id,
   kind: row.kind,

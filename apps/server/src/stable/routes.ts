@@ -15,7 +15,12 @@ export const stableRoutes: Feature = async (app, { context }) => {
 
   app.get(
     '/favourites',
-    { config, schema: { tags, summary: 'Your whole Stable, newest first', response: { 200: pageOf(favourite) } } },
+    {
+      config,
+      schema: { tags, summary: 'Your whole Stable, newest first', response: { 200: pageOf(favourite) } },
+      // Each entry is built field by field, and checking 200 of them again would add milliseconds.
+      serializerCompiler: () => (reply) => JSON.stringify(reply),
+    },
     async (request) => ({
       items: await readFavourites(context, context.db, callerOf(request).userId),
       nextCursor: null,

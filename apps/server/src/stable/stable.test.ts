@@ -210,7 +210,7 @@ describe.each(engines)('The Stable on %s', (engine) => {
       query.mockRestore();
       return length;
     };
-    expect([await queriesFor(1), await queriesFor(200)]).toEqual([3, 3]);
+    expect([await queriesFor(1), await queriesFor(200)]).toEqual([2, 2]);
   });
 
   test('forgets a removed horse after a week, or after 200 later removals', async () => {

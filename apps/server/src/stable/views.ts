@@ -1,13 +1,13 @@
 import type { Favourite } from '@horse-marketplace/domain/schemas/stable';
-import { and, desc, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { sellerSummaryColumns, toSellerSummary } from '../accounts/views';
 import { conversations } from '../chat/tables';
 import { listings } from '../listings/tables';
 import { cardColumns, coverOf, shareUrlOf, toHorseCard } from '../listings/views';
 import { fileName } from '../media/fileNames';
-import { media, type MediaRow } from '../media/tables';
-import { toMediaItem } from '../media/views';
+import { media } from '../media/tables';
+import { toMediaItem, type ShownMedia } from '../media/views';
 import type { Context } from '../platform/context';
 import type { Queryable } from '../platform/database/database';
 import { fileUrl } from '../platform/files/fileUrl';
@@ -30,13 +30,22 @@ const photoKeys = sql<string>`array_to_string(array(
   order by ${media.position}, ${media.arrival}
 ), ' ')`;
 
+const videos = sql<ShownMedia[] | null>`case when ${listings.videoCount} > 0 then (
+  select json_agg(json_build_object(
+    'id', ${media.id}, 'kind', ${media.kind}, 'key', ${media.key}, 'thumbhash', ${media.thumbhash},
+    'videoFile', ${media.videoFile}, 'position', ${media.position}, 'width', ${media.width},
+    'height', ${media.height}, 'durationSec', ${media.durationSec}
+  ) order by ${media.position}, ${media.arrival})
+  from ${media} where ${media.listingId} = ${listings.id} and ${media.kind} = 'video'
+) end`;
+
 const ownerMessaged = and(
   eq(conversations.listingId, favourites.listingId),
   eq(conversations.buyerId, favourites.userId),
   gt(conversations.buyerSentSeq, 0),
 );
 
-/** A Stable, newest first, or one horse of it, in two queries. */
+/** A Stable, newest first, or one horse of it, in one query. */
 export async function readFavourites(
   { settings, clock }: Context,
   db: Queryable,
@@ -57,6 +66,7 @@ export async function readFavourites(
       row: listingColumns,
       seller: sellerSummaryColumns,
       photoKeys,
+      videos,
     })
     .from(favourites)
     .innerJoin(listings, eq(listings.id, favourites.listingId))
@@ -64,19 +74,10 @@ export async function readFavourites(
     .leftJoin(conversations, ownerMessaged)
     .where(chosen)
     .orderBy(desc(favourites.createdAt));
-  const videoRows = await db
-    .select(getTableColumns(media))
-    .from(favourites)
-    .innerJoin(media, and(eq(media.listingId, favourites.listingId), eq(media.kind, 'video')))
-    .where(chosen)
-    .orderBy(media.position, media.arrival);
-
-  const videos = new Map<string, MediaRow[]>(rows.map(({ row }) => [row.id, []]));
-  for (const video of videoRows) videos.get(video.listingId)?.push(video);
   const now = clock.now();
 
   // Only a published listing can be saved, and publishing needs each fact that is asserted here.
-  return rows.map(({ row, seller, photoKeys, createdAt, note, savedPricePence, conversationId }): Favourite => {
+  return rows.map(({ row, seller, photoKeys, videos, createdAt, note, savedPricePence, conversationId }): Favourite => {
     const { id, status } = row;
     const saved = { listingId: id, createdAt: createdAt.toISOString(), note, savedPricePence, conversationId };
     if (status === 'paused' || status === 'removed') {
@@ -92,7 +93,7 @@ export async function readFavourites(
       seller: toSellerSummary(settings, seller),
       shareUrl: shareUrlOf(settings, row.publicSlug!),
       photoUrls: (photoKeys.match(/\S+/g) ?? []).map((key) => fileUrl(settings, fileName(key, 'whole'))),
-      videos: videos.get(id)!.map((video) => toMediaItem(settings, video)),
+      videos: (videos ?? []).map((video) => toMediaItem(settings, video)),
     });
     return { ...saved, available: true, listing };
   });
