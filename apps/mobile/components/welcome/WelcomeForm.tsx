@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { TEXT_LIMITS } from '@horse-marketplace/domain/limits';
 import { credentials, registration } from '@horse-marketplace/domain/schemas/accounts';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
+import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD } from '@/components/forms/fieldKinds';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { showServerError } from '@/services/api/showServerError';
 import { Button } from '@/components/ui/Button';
@@ -79,11 +79,7 @@ export function WelcomeForm({ reason, email, onGuest }: Props) {
         control={control}
         name="email"
         label="Email"
-        icon="mail-outline"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_FIELD}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -93,12 +89,7 @@ export function WelcomeForm({ reason, email, onGuest }: Props) {
           control={control}
           name="password"
           label="Password"
-          hint={joining ? `At least ${TEXT_LIMITS.password.min} characters` : undefined}
-          icon="lock-closed-outline"
-          secureTextEntry
-          autoComplete={joining ? 'new-password' : 'current-password'}
-          autoCapitalize="none"
-          autoCorrect={false}
+          {...(joining ? NEW_PASSWORD_FIELD : CURRENT_PASSWORD_FIELD)}
           enterKeyHint="go"
           onSubmitEditing={submit}
         />

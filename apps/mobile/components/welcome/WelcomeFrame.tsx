@@ -19,7 +19,12 @@ export function WelcomeFrame({ children }: { children: ReactNode }) {
   const picture = useMemo(() => paddockPicture(scheme), [scheme]);
   return (
     <View role="main" style={styles.screen}>
-      <Image source={picture} alt="" accessible={false} contentPosition="top" style={StyleSheet.absoluteFill} />
+      <Image
+        source={picture}
+        accessibilityLabel="A mare and foal on a hill"
+        contentPosition="top"
+        style={StyleSheet.absoluteFill}
+      />
       <FormScroll contentContainerStyle={[styles.content, { paddingTop: top + space.lg }]}>
         {!wide && (
           <Text variant="heading" weight="bold">
