@@ -15,9 +15,11 @@ if (location.pathname === '/') {
   const reply = fetch(`/listings?${query}&facets=true`, { signal: AbortSignal.timeout(8000) })
     .then((response) => (response.ok ? response.json() : undefined))
     .catch(() => undefined);
-  globalThis.headStart = { query, reply };
+  const started = { query, reply };
+  globalThis.headStart = started;
 
   reply.then((results) => {
+    started.results = results;
     for (const { cover } of results?.items.slice(0, FIRST_PHOTOS) ?? []) new Image().src = cover.cardUrl;
   });
 }

@@ -45,6 +45,11 @@
       textarea:focus-visible {
         outline: none;
       }
+      /* The navigator takes a covered screen out of the layout, where a long list would measure zero and lose its place. */
+      [style*='display: none']:has([data-keeps-layout]) {
+        display: flex !important;
+        visibility: hidden;
+      }
       @font-face {
         font-family: Icons;
         src: url('/icons.woff2') format('woff2');

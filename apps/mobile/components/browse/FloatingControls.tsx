@@ -19,11 +19,8 @@ interface Props {
   onHeight: (height: number) => void;
 }
 
-/** A screen that is covered measures zero on the web, and should come back as it was. */
-const measure = (onHeight: (height: number) => void) => (event: LayoutChangeEvent) => {
-  const { height } = event.nativeEvent.layout;
-  if (height > 0) onHeight(height);
-};
+const measure = (onHeight: (height: number) => void) => (event: LayoutChangeEvent) =>
+  onHeight(event.nativeEvent.layout.height);
 
 /** Lies over the top of the list. When tucked, the bar slides off the screen and the switch under the field. */
 export function FloatingControls({ field, marketSwitch, tucked, reveal, onHeight }: Props) {

@@ -44,8 +44,11 @@ export function ResultsList({ topInset = 0, onScroll, ...props }: Props) {
 
   const list = useRef<RowListRef<HorseCard[]>>(null);
   useScrollToTop(list);
+  const shown = useRef(search);
   useEffect(() => {
-    if (!results.outdated) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (results.outdated || shown.current === search) return;
+    shown.current = search;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search, results.outdated]);
 
   const [pulled, setPulled] = useState(false);

@@ -25,7 +25,12 @@ export const resultsQuery = (services: Services, search: Search) =>
     queryKey: resultsKey(search),
     async queryFn({ pageParam: cursor, signal }) {
       if (cursor) return ask(services, search, { cursor }, signal);
-      return (await takeHeadStart(searchToQuery(search))) ?? ask(services, search, { facets: 'true' }, signal);
+      return (await takeHeadStart(searchToQuery(search))?.reply) ?? ask(services, search, { facets: 'true' }, signal);
+    },
+    // A reply that is already here goes into the very first render, which saves drawing the loading blocks.
+    initialData() {
+      const arrived = globalThis.headStart?.results && takeHeadStart(searchToQuery(search))?.results;
+      return arrived && { pages: [arrived], pageParams: [null] };
     },
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
