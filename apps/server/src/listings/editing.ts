@@ -1,7 +1,9 @@
 import { canChangeStatus, missingForPublish, type ListingStatus } from '@horse-marketplace/domain/listingRules';
 import type { ListingChanges, NewListing } from '@horse-marketplace/domain/schemas/listings';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { signInEnded } from '../accounts/sessions';
+import { inGoodStanding } from '../accounts/standing';
 import { users } from '../accounts/tables';
 import { reorderMedia } from '../media/gallery';
 import { conflict, invalid } from '../platform/apiError';
@@ -48,6 +50,8 @@ export async function changeListing(context: Context, id: string, sellerId: stri
   const refusal = await writeListings(context, async ({ tx, stamp }) => {
     const now = stamp.updatedAt;
     const before = await editableListing(tx, id, sellerId);
+    // The account may have been suspended while this request waited for its turn.
+    if ((await tx.$count(users, and(eq(users.id, sellerId), inGoodStanding))) === 0) throw signInEnded();
     const status = wanted ?? before.status;
     checkStatusChange(before.status, status);
 

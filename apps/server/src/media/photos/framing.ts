@@ -19,27 +19,31 @@ export interface Subject {
 }
 
 /** The share of a picture's detail that lies above the top of its subject. */
-const DETAIL_ABOVE_SUBJECT = 0.04;
+const DETAIL_ABOVE_SUBJECT = 0.035;
+/** Detail counts for less in this top share of a picture, which is more often trees than horse. */
+const BACKDROP = 0.16;
 /** The share of a frame's height left clear above the subject. */
-const HEADROOM = 0.1;
+const HEADROOM = 0.13;
 
 /**
  * Finds the subject from where the strong edges are, favouring the middle. Only edges that run down the picture
  * count: ears, faces and legs have them, and horizons, rails and roofs do not.
  */
 export function findSubject({ data, width, height }: Sketch): Subject {
+  const contrast = (at: number, other: number) =>
+    [0, 1, 2].reduce((sum, channel) => sum + (data[at * 3 + channel]! - data[other * 3 + channel]!) ** 2, 0);
+
   const rows = new Float64Array(height);
   let total = 0;
   let moment = 0;
-  for (let y = 0; y < height; y++) {
-    for (let x = 1; x < width; x++) {
-      const at = (y * width + x) * 3;
-      let contrast = 0;
-      for (let channel = 0; channel < 3; channel++) contrast += (data[at + channel]! - data[at + channel - 3]!) ** 2;
-      const detail = contrast * Math.sin((Math.PI * x) / width) ** 2;
+  for (let y = 1; y < height - 1; y++) {
+    for (let x = 1; x < width - 1; x++) {
+      const at = y * width + x;
+      const upright = Math.max(0, contrast(at - 1, at + 1) - contrast(at - width, at + width));
+      const detail = upright * Math.sin((Math.PI * (x + 0.5)) / width) ** 2 * Math.min(1, y / height / BACKDROP);
       rows[y]! += detail;
       total += detail;
-      moment += (detail * x) / width;
+      moment += (detail * (x + 0.5)) / width;
     }
   }
   if (total === 0) return { top: 0.25, centreX: 0.5 };

@@ -1,6 +1,7 @@
 import decode from 'heic-decode';
 import { readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { isCutOff } from '../isCutOff';
 
 const MAX_SEGMENT_BYTES = 0xffff;
 
@@ -15,6 +16,7 @@ function withProfile(jpeg: Buffer, profile: Buffer): Buffer {
 
 // Turns a HEIC, which sharp cannot decode, into an upright JPEG in the same colour space.
 const [source, target] = process.argv.slice(2) as [string, string];
+if (await isCutOff(source)) throw new Error('The file is cut off');
 const buffer = await readFile(source);
 const { icc } = await sharp(buffer).metadata();
 const { width, height, data } = await decode({ buffer });

@@ -10,7 +10,7 @@ const WHOLE_EDGE = 2048;
 const CARD_WIDTH = 1080;
 const CARD_ASPECT = 4 / 3;
 const THUMB_WIDTH = 360;
-const SKETCH_EDGE = 64;
+const SKETCH_EDGE = 40;
 
 export const PREVIEW_SIZE = { width: 1200, height: 630 };
 /** Chat apps drop a preview image that is larger. */

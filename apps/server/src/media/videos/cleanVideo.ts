@@ -1,6 +1,7 @@
 import { MEDIA_LIMITS } from '@horse-marketplace/domain/limits';
 import { FilePathSource, Input, MATROSKA, MP4, Mp4OutputFormat, QTFF, WEBM, WebMOutputFormat } from 'mediabunny';
 import { writeFile } from 'node:fs/promises';
+import { isCutOff } from '../isCutOff';
 import { extractPoster } from './poster';
 import { measureTrack, remux, type Tracks } from './remux';
 
@@ -38,7 +39,7 @@ async function chooseTracks(input: Input): Promise<Tracks | undefined> {
 export async function cleanVideo(source: string, target: string, poster: string): Promise<VideoOutcome> {
   const input = new Input({ source: new FilePathSource(source), formats: [MP4, QTFF, WEBM, MATROSKA] });
   try {
-    if ((await input.getTracks()).length === 0) return { refusal: 'damaged' };
+    if ((await isCutOff(source)) || (await input.getTracks()).length === 0) return { refusal: 'damaged' };
     const tracks = await chooseTracks(input);
     if (!tracks) return { refusal: 'unsupportedCodec' };
     const { video, audio } = tracks;
@@ -47,7 +48,7 @@ export async function cleanVideo(source: string, target: string, poster: string)
     const seconds = Math.max(...(await Promise.all(kept.map(async ({ track }) => (await measureTrack(track)).end))));
     if (Math.round(seconds) > MEDIA_LIMITS.video.seconds) return { refusal: 'tooLong' };
 
-    // A WebM has no table of its packets, so only its stated length can show that the end is missing.
+    // A WebM has no boxes to check, so only its stated length can show that the end is missing.
     const isWebm = (await input.getFormat()) === WEBM;
     if (isWebm && ((await input.getDurationFromMetadata()) ?? 0) > seconds + 1) return { refusal: 'damaged' };
 

@@ -22,7 +22,6 @@ interface Lane {
   packets: AsyncGenerator<EncodedPacket, void>;
   add: (packet: EncodedPacket) => Promise<void>;
   next: EncodedPacket | void;
-  remaining: number;
 }
 
 /** The count of a track's packets and the moment that the last one ends, whatever the file's header says. */
@@ -57,7 +56,7 @@ async function addAudioTrack(output: Output, { track, codec }: Required<Tracks>[
 async function openLane(track: InputTrack, addTrack: (count: number) => Promise<Lane['add']>): Promise<Lane> {
   const { count } = await measureTrack(track);
   const packets = new EncodedPacketSink(track).packets();
-  return { packets, add: await addTrack(count), next: (await packets.next()).value, remaining: count };
+  return { packets, add: await addTrack(count), next: (await packets.next()).value };
 }
 
 /** Copies the picture and the sound, unchanged, into a new file. Tags and data tracks, where locations live, stay out. */
@@ -73,9 +72,7 @@ export async function remux({ video, audio }: Tracks, format: OutputFormat, path
     const lane = lanes.reduce((earliest, other) => (timeOf(other) < timeOf(earliest) ? other : earliest));
     if (!lane.next) break;
     await lane.add(lane.next);
-    lane.remaining--;
     lane.next = (await lane.packets.next()).value;
   }
-  if (lanes.some(({ remaining }) => remaining > 0)) throw new Error('The file ends before its last packet');
   await output.finalize();
 }
