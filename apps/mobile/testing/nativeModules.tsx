@@ -25,3 +25,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-notifications', () => require('./notifications').expoNotifications);
 
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: require('react-native').View }));
+
+jest.mock('expo-image-picker', () => require('./camera').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./camera').imageManipulator);
+jest.mock('expo-file-system', () => require('./camera').fileSystem);
+jest.mock('react-native-compressor', () => require('./camera').compressor);
+
+// Dragging needs the UI thread. The buttons that also reorder are tested.
+jest.mock('react-native-sortables', () => {
+  const { Fragment } = require('react');
+  const Grid = ({ data, renderItem }) => data.map((item) => <Fragment key={item.id}>{renderItem({ item })}</Fragment>);
+  return { __esModule: true, default: { Grid } };
+});
