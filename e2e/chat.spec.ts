@@ -54,8 +54,9 @@ test('Acceptance check 8: two taps on Message Owner give one conversation, and t
   await expect.poll(() => opened.length).toBe(1);
   await opened[0];
   await page.getByRole('button', { name: 'Back' }).click();
-  await messageOwner(page).click();
+  await messageOwner(page).evaluate((button) => [button.click(), button.click()]);
   await send(page, 'Is she good to box?');
+  await expect(page.getByRole('log', { includeHidden: true })).toHaveCount(1);
   await expect(thread(page).getByText(/^Sent \d/)).toBeVisible();
 
   const { items } = await market.call(seller, 'GET', '/conversations');

@@ -67,7 +67,7 @@ test('a tap that the system repeats, in this run or the next, counts once', asyn
   const phone = createPhone();
   const opened = [];
   const tap = { conversationId: 'one', messageId: 'first' };
-  for (const _run of [1, 2]) {
+  for (let run = 1; run <= 2; run++) {
     system.tap(tap);
     const stop = phone
       .launch()
