@@ -33,9 +33,10 @@ export function createNetwork(bare: Transport, clock: Clock) {
       (error: ApiError) => error.kind === 'refused',
     );
     probing = undefined;
-    if (reached || answers > answersBefore) return answered();
+    if (reached) return answered();
     cancelProbe = clock.after(PROBE_INTERVAL_MS, check);
-    if (!isOffline()) store.setState({ offline: true });
+    // An answer that came meanwhile may have been the last before the connection went, so the next probe decides.
+    if (answers === answersBefore && !isOffline()) store.setState({ offline: true });
   }
 
   function check() {
