@@ -1,6 +1,7 @@
 import { NotificationsRow } from '@/components/account/NotificationsRow';
 import { StackHeader } from '@/components/layout/headings';
 import { Page } from '@/components/layout/Page';
+import { DownloadMyData } from '@/components/safety/DownloadMyData';
 import { NameAndAvatar } from '@/components/seller/SellerIntro';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { ListRow } from '@/components/ui/ListRow';
@@ -33,6 +34,7 @@ export function AccountScreen() {
         <Panel rows>
           <ListRow icon="key-outline" label="Change password" to={{ screen: 'ChangePassword' }} />
           <ListRow icon="ban-outline" label="Blocked people" to={{ screen: 'Blocked' }} />
+          <DownloadMyData />
         </Panel>
         <Panel rows>
           <ListRow

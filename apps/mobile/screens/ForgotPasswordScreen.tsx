@@ -1,10 +1,38 @@
+import { RESET_LINK_MINUTES, type RecoveryMethod } from '@horse-marketplace/domain/schemas/recovery';
+import { useQuery } from '@tanstack/react-query';
+import { ScrollView } from 'react-native';
 import { StackHeader } from '@/components/layout/headings';
 import { Page } from '@/components/layout/Page';
+import { AskForLinkForm } from '@/components/safety/AskForLinkForm';
+import { EmptyCard } from '@/components/ui/EmptyCard';
+import { NotLoaded } from '@/components/ui/NotLoaded';
+import { useServices } from '@/hooks/useServices';
 
 export function ForgotPasswordScreen() {
+  const { api } = useServices();
+  const { data, isPaused, isError, refetch } = useQuery({
+    queryKey: ['recovery'],
+    queryFn: ({ signal }) => api.get<RecoveryMethod>('/auth/recovery', { signal }),
+  });
+
   return (
-    <Page>
+    <Page narrow>
       <StackHeader title="Forgotten password" />
+      {data?.byEmail ? (
+        <AskForLinkForm />
+      ) : (
+        <ScrollView>
+          {data ? (
+            <EmptyCard
+              icon="key-outline"
+              title="Ask for a reset link"
+              message={`This marketplace does not send email. Give the people who run it your account's email address, and they will issue you a link. It works once, for ${RESET_LINK_MINUTES} minutes.`}
+            />
+          ) : (
+            <NotLoaded offline={isPaused} failed={isError} retry={refetch} />
+          )}
+        </ScrollView>
+      )}
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import type { Message } from '@horse-marketplace/domain/schemas/chat';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { ReportMessageButton } from '@/components/safety/ReportMessageButton';
 import { DiscButton } from '@/components/ui/DiscButton';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -34,7 +35,9 @@ export const SentMessage = memo(function SentMessage({ message, author, day }: S
           {day}
         </Text>
       )}
-      <Bubble body={message.body} author={author} footer={footer} />
+      <Bubble body={message.body} author={author} footer={footer}>
+        {author !== undefined && <ReportMessageButton messageId={message.id} />}
+      </Bubble>
     </>
   );
 });

@@ -7,9 +7,8 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useOffline } from '@/hooks/useOffline';
 import { useServices } from '@/hooks/useServices';
-import { showServerError } from '@/services/api/showServerError';
+import { useSubmit } from '@/hooks/useSubmit';
 import { showToast } from '@/services/toasts';
 
 const resolver = zodResolver(z.object({ reason: reportReason }));
@@ -23,19 +22,12 @@ interface Props {
 /** Keeps what was typed while it is closed. */
 export function ReportSheet({ target, open, onClose }: Props) {
   const { api } = useServices();
-  const offline = useOffline();
   const form = useForm({ resolver, defaultValues: { reason: '' } });
-  const { errors, isSubmitting } = form.formState;
-
-  const send = form.handleSubmit(async ({ reason }) => {
-    try {
-      await api.post('/reports', { ...target, reason });
-      form.reset();
-      onClose();
-      showToast('Reported. Thank you.');
-    } catch (error) {
-      showServerError(form, error);
-    }
+  const { submit, busy, disabled, problem } = useSubmit(form, async ({ reason }) => {
+    await api.post('/reports', { ...target, reason });
+    form.reset();
+    onClose();
+    showToast('Reported. Thank you.');
   });
 
   return (
@@ -43,7 +35,7 @@ export function ReportSheet({ target, open, onClose }: Props) {
       open={open}
       title={'listingId' in target ? 'Report this listing' : 'Report this message'}
       onClose={onClose}
-      footer={<Button label="Send report" busy={isSubmitting} disabled={offline} style={styles.send} onPress={send} />}
+      footer={<Button label="Send report" busy={busy} disabled={disabled} style={styles.send} onPress={submit} />}
     >
       <FormTextField
         control={form.control}
@@ -52,7 +44,7 @@ export function ReportSheet({ target, open, onClose }: Props) {
         hint="The other person is not told who reported it."
         multiline
       />
-      {errors.root?.message && <Notice tone="error" message={errors.root.message} />}
+      {!!problem && <Notice tone="error" message={problem} />}
     </Sheet>
   );
 }

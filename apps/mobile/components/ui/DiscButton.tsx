@@ -9,6 +9,7 @@ import { Control, type ControlProps } from './Link';
 
 const LOOKS = {
   plain: [null, 'text'],
+  quiet: [null, 'muted'],
   card: ['card', 'text'],
   dark: ['selected', 'onSelected'],
   accent: ['accentFill', 'white'],
@@ -34,7 +35,7 @@ export function DiscButton({ icon, label, variant = 'plain', colour, badge = 0, 
       style={[styles.disc, fill && { backgroundColor: colours[fill] }, rest.disabled && styles.disabled, style]}
       {...rest}
     >
-      <Icon name={icon} size={fill ? 'md' : 'lg'} colour={colour ?? ink} />
+      <Icon name={icon} size={variant === 'quiet' ? 'sm' : fill ? 'md' : 'lg'} colour={colour ?? ink} />
       <CountBadge count={badge} style={styles.badge} />
     </Control>
   );

@@ -110,6 +110,13 @@ export function createSession(network: Network, storage: KeyValueStorage, vault:
     });
   }
 
+  async function erase(id: string) {
+    await Promise.allSettled([...signOutTasks].map(async (task) => task(id)));
+    await keysUnder(storage, accountPrefix(id))
+      .then((keys) => removeKeys(storage, keys))
+      .catch(warnOfStorage);
+  }
+
   /** Takes effect at once, online or not, and erases all that this device holds for the account. */
   async function signOut() {
     const leaving = tokens;
@@ -117,10 +124,7 @@ export function createSession(network: Network, storage: KeyValueStorage, vault:
     become(null, null);
     revoke(leaving.refreshToken);
     await keep(null);
-    await Promise.allSettled([...signOutTasks].map(async (task) => task(leaving.accountId)));
-    await keysUnder(storage, accountPrefix(leaving.accountId))
-      .then((keys) => removeKeys(storage, keys))
-      .catch(warnOfStorage);
+    await erase(leaving.accountId);
   }
 
   return {
@@ -134,6 +138,13 @@ export function createSession(network: Network, storage: KeyValueStorage, vault:
     register: (details: Registration) => enter('/auth/register', details),
     signIn: (details: Credentials) => enter('/auth/login', details),
     signOut,
+
+    /** Erases a deleted account from this device, even if its sign-in has already been seen to end. */
+    async forgetDeleted(id: string) {
+      if (accountId() === id) return signOut();
+      store.setState({ expiredEmail: null });
+      await erase(id);
+    },
 
     /** Takes a newer copy of the signed-in person's record, such as the reply to `PATCH /me`. */
     setAccount(account: Account) {
