@@ -96,5 +96,13 @@ export function useListingEditor(id: string, listing: OwnListing | undefined, on
     )();
   }
 
-  return { form, tray, published, unsent, busy: form.formState.isSubmitting ? pressed : undefined, submit };
+  return {
+    form,
+    tray,
+    published,
+    unsent,
+    attempted: !!pressed,
+    busy: form.formState.isSubmitting ? pressed : undefined,
+    submit,
+  };
 }

@@ -79,7 +79,7 @@ export function compareHorses(entries: AvailableEntry[], home: CountyName | null
         disciplines &&
         DISCIPLINES.filter((discipline) => disciplines.includes(discipline))
           .map((discipline) => DISCIPLINE_NAMES[discipline])
-          .join(', '),
+          .join('\n'),
     ),
     row('Sex', ({ sex }) => SEX_NAMES[sex]),
     row('County', ({ county }) => ({ text: county, detail: home ? describeDistance(home, county) : undefined })),

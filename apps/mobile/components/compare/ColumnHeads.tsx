@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Link } from '@/components/ui/Link';
 import { Text } from '@/components/ui/Text';
-import { size } from '@/constants/metrics';
+import { size, space } from '@/constants/metrics';
 import { themedStyles } from '@/hooks/useTheme';
 import type { SavedHorse } from '@/types/stable';
 import { columns } from './columns';
@@ -24,5 +24,5 @@ export function ColumnHeads({ horses }: { horses: SavedHorse[] }) {
 
 const useStyles = themedStyles((colours) => ({
   heads: { borderBottomWidth: 1, borderColor: colours.rule, backgroundColor: colours.card },
-  name: { justifyContent: 'center', minHeight: size.target },
+  name: { minHeight: size.target, paddingTop: space.md, paddingBottom: space.sm },
 }));

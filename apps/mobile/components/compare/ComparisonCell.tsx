@@ -8,6 +8,9 @@ import { HeightDrawing } from './HeightDrawing';
 
 const LINES_BEFORE_OPENING = 4;
 
+/** A long county is wider than a third of a phone, and would otherwise break before its last letter. */
+const breakable = (text: string) => text.replace(/(?<=[a-z]{6})(?=shire|berland)/g, '\u00ad');
+
 interface Props {
   row: ComparisonRow;
   cell: Cell;
@@ -28,7 +31,7 @@ export function ComparisonCell({ row: { label, kind, same, cells }, cell, last, 
         colour={quiet ? 'muted' : good && !detail ? 'good' : 'text'}
         style={!!onOpen && blank && styles.underlined}
       >
-        {text}
+        {breakable(text)}
       </Text>
       {!!detail && (
         <Text

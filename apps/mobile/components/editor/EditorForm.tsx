@@ -21,13 +21,12 @@ interface Props {
 }
 
 export function EditorForm({ id, listing, onCreated }: Props) {
-  const { form, tray, published, unsent, busy, submit } = useListingEditor(id, listing, onCreated);
+  const { form, tray, published, unsent, attempted, busy, submit } = useListingEditor(id, listing, onCreated);
   const offline = useOffline();
   const hasPhoto = useStore(tray.store, ({ items }) => items.some(({ kind }) => kind === 'photo'));
-  const { errors, isSubmitted } = form.formState;
-  const { root, ...fieldErrors } = errors;
+  const { root, ...fieldErrors } = form.formState.errors;
   const general = hasPhoto && root?.message === PHOTO_NEEDED ? undefined : root?.message;
-  const problem = general ?? (isSubmitted && Object.keys(fieldErrors).length > 0 && 'Check the fields marked in red.');
+  const problem = general ?? (attempted && Object.keys(fieldErrors).length > 0 && 'Check the fields marked in red.');
   const holdUp = offline ? 'Saving and publishing need a connection.' : unsent && HELD_UP[unsent];
 
   return (

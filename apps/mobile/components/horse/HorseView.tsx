@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page } from '@/components/layout/Page';
@@ -13,9 +14,10 @@ import { useServices } from '@/hooks/useServices';
 import { useWidthClass } from '@/hooks/useWidthClass';
 import { Carousel } from './Carousel';
 import { FactGrid } from './FactGrid';
-import { ActionBar, MainAction, PhotoDiscs } from './HorseButtons';
+import { ActionBar, MainAction } from './ActionBar';
 import { HorseStory } from './HorseStory';
 import { HorseSummary } from './HorseSummary';
+import { PhotoDiscs } from './PhotoDiscs';
 import { SellerRow } from './SellerRow';
 
 type Props = ReturnType<typeof useHorse> & { horse: ShownHorse };
@@ -38,6 +40,7 @@ export function HorseView({ horse, status, mine, wait }: Props) {
   // The Offline banner already clears the status bar.
   const top = useOffline() ? 0 : inset;
   const now = new Date(useServices().clock.now());
+  const [pastPhotos, setPastPhotos] = useState(false);
   const paused = status === 'paused';
 
   const facts = (
@@ -67,7 +70,7 @@ export function HorseView({ horse, status, mine, wait }: Props) {
       <Page>
         <FormScroll contentContainerStyle={styles.spread}>
           <View style={[styles.column, styles.broad]}>
-            <PhotoDiscs horse={horse} paused={paused} now={now} style={{ top: space.md }} />
+            <PhotoDiscs horse={horse} paused={paused} now={now} inset={0} />
             <Carousel horse={horse} style={styles.rounded} />
             {story}
           </View>
@@ -82,8 +85,14 @@ export function HorseView({ horse, status, mine, wait }: Props) {
 
   return (
     <Page bleed>
-      <PhotoDiscs horse={horse} paused={paused} now={now} style={{ top: top + space.md }} />
-      <FormScroll contentContainerStyle={{ paddingHorizontal: 0, paddingTop: top }}>
+      <PhotoDiscs horse={horse} paused={paused} now={now} inset={top} solid={pastPhotos} />
+      <FormScroll
+        contentContainerStyle={{ paddingHorizontal: 0, paddingTop: top }}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setPastPhotos(nativeEvent.contentOffset.y > nativeEvent.layoutMeasurement.width / 2)
+        }
+      >
         <Carousel horse={horse} />
         <View style={[styles.column, styles.gutters]}>
           {facts}
