@@ -13,6 +13,11 @@ export function PullToRefresh({ refreshing, onRefresh, progressViewOffset = 0, c
   const startY = useRef<number>(undefined);
   const [pull, setPull] = useState(0);
 
+  function pullOf({ changedTouches: { 0: touch } }: TouchEvent) {
+    if (startY.current === undefined || !touch) return 0;
+    return Math.max(0, Math.min(1, (touch.clientY - startY.current) / FULL_PULL));
+  }
+
   function letGo() {
     startY.current = undefined;
     setPull(0);
@@ -24,12 +29,9 @@ export function PullToRefresh({ refreshing, onRefresh, progressViewOffset = 0, c
       // React also brings the touches of a sheet that was opened from inside the list.
       if (list?.scrollTop === 0 && list.contains(target as Node)) startY.current = touches[0]?.clientY;
     },
-    onTouchMove({ touches }: TouchEvent) {
-      if (startY.current === undefined || !touches[0]) return;
-      setPull(Math.max(0, Math.min(1, (touches[0].clientY - startY.current) / FULL_PULL)));
-    },
-    onTouchEnd() {
-      if (pull === 1) onRefresh?.();
+    onTouchMove: (event: TouchEvent) => setPull(pullOf(event)),
+    onTouchEnd(event: TouchEvent) {
+      if (pullOf(event) === 1) onRefresh?.();
       letGo();
     },
     onTouchCancel: letGo,

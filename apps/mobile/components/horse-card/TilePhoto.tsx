@@ -32,8 +32,8 @@ export function TilePhoto({ horse: { cover, photoCount, videoCount }, flags, com
     <View style={[styles.frame, compact && styles.compact]}>
       <Photo uri={cover.cardUrl} thumbhash={cover.thumbhash} style={StyleSheet.absoluteFill} />
       <View style={styles.flags}>
-        {flags.map((flag) => (
-          <Tag key={flag.label} small {...flag} />
+        {(compact ? flags.slice(0, 1) : flags).map(({ label, brief = label, tone }) => (
+          <Tag key={label} small label={compact ? brief : label} tone={tone} />
         ))}
       </View>
       <View style={styles.media}>
