@@ -11,14 +11,15 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-const BUILT_COMMAND = join(import.meta.dirname, '../../apps/server/dist/main.js');
+/** SERVER_PROGRAM puts an installed package's command in place of the one built here. */
+const PROGRAM = process.env.SERVER_PROGRAM ?? join(import.meta.dirname, '../../apps/server/dist/main.js');
 
 /** Runs the built server on a free loopback port, with no settings but those given, and waits until it is ready. */
 export async function launchServer(
   settings: Record<string, string | undefined>,
-  { command = 'serve', program = BUILT_COMMAND } = {},
+  { command = 'serve' } = {},
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [program, command], {
+  const child = spawn(process.execPath, [PROGRAM, command], {
     env: { PATH: process.env.PATH, PORT: '0', RATE_LIMIT_FACTOR: '10000', ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
