@@ -157,7 +157,9 @@ test('hearts and notes made offline reach the server and a second device', async
   await expect(button(second, 'Remove Ash from Stable')).toBeVisible();
 
   await signIn(page, buyer, '/');
-  await page.waitForResponse(ash.cover.thumbUrl);
+  await expect
+    .poll(() => page.evaluate((url) => performance.getEntriesByName(url).length, ash.cover.thumbUrl))
+    .toBeGreaterThan(0);
   await expect(button(page, 'Save Rusty')).toBeVisible();
   await context.setOffline(true);
   await button(page, 'Save Rusty').click();
