@@ -59,6 +59,14 @@ test("the buyer's Stable has notes, a price cut since saving and a paused horse"
   expect(items.filter(({ available }) => !available).map(({ listing }) => listing.name)).toEqual(['Midnight Rambler']);
 });
 
+test('the buyer has one conversation, with an unread reply', async () => {
+  expect(await read('/conversations', buyer)).toMatchObject({
+    unreadConversations: 1,
+    items: [{ horse: { name: 'Silver Fern' }, unread: 1, lastMessage: { senderId: seller.user.id } }],
+  });
+  expect(await read('/conversations', seller)).toMatchObject({ unreadConversations: 0 });
+});
+
 test('a later start loads nothing and gives the same passwords, which only their owner can read', async () => {
   const progress = [];
   expect(await loadDemo(server.context, { report: (line) => progress.push(line) })).toEqual(signIns);
