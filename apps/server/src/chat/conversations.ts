@@ -1,7 +1,7 @@
 import { CLOSED_REASONS, type ClosedReason } from '@horse-marketplace/domain/chatRules';
 import type { Page } from '@horse-marketplace/domain/schemas/common';
 import type { Message, threadQuery } from '@horse-marketplace/domain/schemas/chat';
-import { and, asc, desc, eq, gt, lt, ne, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNotNull, lt, sql, type SQLWrapper } from 'drizzle-orm';
 import type * as z from 'zod';
 import { users } from '../accounts/tables';
 import { listings } from '../listings/tables';
@@ -31,7 +31,7 @@ export async function openConversation(context: Context, buyerId: string, listin
     .select({ sellerId: listings.sellerId, status: listings.status, closed: closedReason(buyerId) })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.sellerId))
-    .where(and(eq(listings.id, listingId), ne(listings.status, 'draft')));
+    .where(and(eq(listings.id, listingId), isNotNull(listings.publishedAt)));
   if (!listing) throw notFound('That horse was not found');
   if (listing.sellerId === buyerId) throw conflict('own_listing', 'This is your own listing');
   if (listing.status !== 'active') throw conflict('listing_unavailable', 'This horse is no longer available');

@@ -7,7 +7,7 @@ import { decodeCursor, encodeCursor } from '../platform/cursor';
 import { listings } from './tables';
 import { readOwnListings } from './views';
 
-const place = z.tuple([z.iso.datetime().refine((moment) => moment >= '1970'), z.uuid()]);
+const place = z.tuple([z.iso.datetime({ precision: 3 }).refine((moment) => moment >= '1970'), z.uuid()]);
 
 /** Newest first, by when each was created, so that editing a listing does not move it between pages. */
 export async function readSellerList(
