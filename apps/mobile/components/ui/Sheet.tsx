@@ -2,17 +2,18 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  BottomSheetTextInput,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, type ComponentType } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '@/constants/metrics';
+import { size, space } from '@/constants/metrics';
 import { useColours } from '@/hooks/useTheme';
+import { KeyboardRider, KeyboardScroll } from './keyboard';
+import { LiftingInput, StillInput } from './sheetInputs';
 import { SheetHeading, useCloseOnLeaving, useSheetStyles, type SheetProps } from './sheetParts';
-import { InputKind, type TextEntryProps } from './TextEntry';
+import { InputKind } from './TextEntry';
 
 const FULL_HEIGHT = ['100%'];
 
@@ -21,11 +22,19 @@ function Veil({ style, ...rest }: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...rest} style={veiled} opacity={1} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
+/** VoiceOver skips only what lies beside a modal view, so this one is at the level of the screens. */
+const Layer = ({ children }: PropsWithChildren) => (
+  <View aria-modal collapsable={false} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+    {children}
+  </View>
+);
+
 export const Sheet = (props: SheetProps) => (props.open ? <OpenSheet {...props} /> : null);
 
 /** The library slides a sheet away when it is unmounted, so mounting alone decides whether it shows. */
 function OpenSheet({ title, onClose, tall, footer, children }: SheetProps) {
   const styles = useSheetStyles();
+  const { card } = useColours();
   const insets = useSafeAreaInsets();
   const navigation = useCloseOnLeaving(onClose);
   const modal = useRef<BottomSheetModal>(null);
@@ -44,7 +53,9 @@ function OpenSheet({ title, onClose, tall, footer, children }: SheetProps) {
   const heading = <SheetHeading title={title} onClose={onClose} />;
   const body = <View style={styles.body}>{children}</View>;
   const foot = (
-    <View style={{ paddingBottom: insets.bottom }}>{footer && <View style={styles.footer}>{footer}</View>}</View>
+    <View style={{ paddingBottom: insets.bottom, backgroundColor: card }}>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
   );
 
   return (
@@ -57,22 +68,27 @@ function OpenSheet({ title, onClose, tall, footer, children }: SheetProps) {
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
       topInset={insets.top + space.lg}
+      containerComponent={Layer}
       backdropComponent={Veil}
+      style={{ marginLeft: insets.left, marginRight: insets.right }}
       backgroundStyle={styles.surface}
       handleIndicatorStyle={styles.handle}
       // A sheet that has already been unmounted reports its dismissal too, perhaps after another has opened.
       onDismiss={() => modal.current && onClose()}
     >
       <NavigationContext value={navigation}>
-        <InputKind value={BottomSheetTextInput as ComponentType<TextEntryProps>}>
+        <InputKind value={tall ? StillInput : LiftingInput}>
           {tall ? (
-            <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+            <View role="dialog" aria-label={title} style={styles.fill}>
               {heading}
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">{body}</BottomSheetScrollView>
-              {foot}
+              {/* The library would only shrink the sheet, and leave an input that is low in it out of sight. */}
+              <KeyboardScroll clearance={size.field + space.huge} keyboardShouldPersistTaps="handled">
+                {body}
+              </KeyboardScroll>
+              <KeyboardRider>{foot}</KeyboardRider>
             </View>
           ) : (
-            <BottomSheetScrollView role="dialog" aria-modal aria-label={title} keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView role="dialog" aria-label={title} keyboardShouldPersistTaps="handled">
               {heading}
               {body}
               {foot}

@@ -6,17 +6,18 @@ import { maxWidth, radius, shadow, size, space } from '@/constants/metrics';
 import { themedStyles } from '@/hooks/useTheme';
 import { hideToast, toastStore, type Toast } from '@/services/toasts';
 import { Icon } from './Icon';
+import { useKeyboardHeight } from './keyboard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const GLANCE_MS = 4000;
 const DECIDE_MS = 8000;
 
-/** Shows whatever `showToast` raised, clear of the dock and of a page's footer. */
+/** Shows whatever `showToast` raised, clear of the dock, the keyboard and a page's footer. */
 export function ToastHost() {
   const styles = useStyles();
   const { toast, lift } = useStore(toastStore);
-  const bottom = useSafeAreaInsets().bottom + size.dock + space.xl + lift;
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + size.dock + space.xl + lift;
   return (
     <View aria-live="polite" style={[styles.host, { bottom }]}>
       {toast && <ToastBar toast={toast} />}

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** `clearance` is the room kept between the input in use and the keyboard. */
@@ -20,5 +25,7 @@ export const KeyboardSpace = ({ children }: { children: ReactNode }) => (
     {children}
   </KeyboardAvoidingView>
 );
+
+export const useKeyboardHeight = () => useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -11,4 +11,6 @@ export const KeyboardRider = ({ children }: { children: ReactNode }) => children
 
 export const KeyboardSpace = ({ children }: { children: ReactNode }) => <View style={styles.fill}>{children}</View>;
 
+export const useKeyboardHeight = () => 0;
+
 const styles = StyleSheet.create({ fill: { flex: 1 } });
