@@ -48,9 +48,13 @@ test('a seller lists a horse, and a buyer filters, saves, shares and asks about 
   await renderApp({ as: buyer });
   await press('button', 'Filters');
   await type('Min height', '18.2');
-  fireEvent(screen.getByRole('slider', { name: 'Minimum height' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  fireEvent(
+    screen.getByRole(Platform.OS === 'ios' ? 'adjustable' : 'slider', { name: 'Minimum height' }),
+    'accessibilityAction',
+    {
+      nativeEvent: { actionName: 'increment' },
+    },
+  );
   await press('button', /^Apply/);
   await screen.findByRole('button', { name: 'Remove From 18.3hh' });
   await press('link', new RegExp(`^${name}, £6,500, 18.3hh, 9 yrs`));

@@ -37,6 +37,8 @@ export function MediaTile({ tray, items, item }: Props) {
             accessible
             role="progressbar"
             aria-label={`Uploading ${name}`}
+            aria-valuemin={0}
+            aria-valuemax={100}
             aria-valuenow={percent}
             style={styles.track}
           >

@@ -27,6 +27,8 @@ const KEY_STEPS: Record<string, number> = {
   End: Infinity,
 };
 
+/** VoiceOver lets a control be adjusted only under the role's older name. */
+const ROLE = Platform.OS === 'ios' ? ({ accessibilityRole: 'adjustable' } as const) : ({ role: 'slider' } as const);
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function SliderThumb({ label, valueText, edge, limits, barWidth, onTop, onSlide, onSettle }: Props) {
@@ -59,7 +61,7 @@ export function SliderThumb({ label, valueText, edge, limits, barWidth, onTop, o
     <View
       accessible
       tabIndex={0}
-      role="slider"
+      {...ROLE}
       aria-label={label}
       aria-valuemin={lowest}
       aria-valuemax={highest}

@@ -1,7 +1,10 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscButton } from '@/components/ui/DiscButton';
+import { FullWindow } from '@/components/ui/FullWindow';
 import { Photo } from '@/components/ui/Photo';
+import { useCloseOnLeaving } from '@/components/ui/sheetParts';
 import { space } from '@/constants/metrics';
 import { themedStyles } from '@/hooks/useTheme';
 import { Pager } from './Pager';
@@ -16,15 +19,17 @@ interface Props {
 /** The photos whole, for judging legs and conformation. */
 export function PhotoViewer({ name, urls, startAt, onClose }: Props) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom } = useSafeAreaInsets();
+  useCloseOnLeaving(onClose);
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={`Photos of ${name}`} onRequestClose={onClose}>
+    <FullWindow aria-label={`Photos of ${name}`} onRequestClose={onClose}>
+      <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <DiscButton
           icon="close"
           label="Close"
           variant="onPhoto"
-          style={[styles.close, { top: top + space.md }]}
+          style={[styles.close, { top: top + space.md, right: right + space.md }]}
           onPress={onClose}
         />
         <Pager
@@ -43,11 +48,11 @@ export function PhotoViewer({ name, urls, startAt, onClose }: Props) {
           )}
         />
       </View>
-    </Modal>
+    </FullWindow>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   viewer: { flex: 1, backgroundColor: colours.nav },
-  close: { position: 'absolute', right: space.md, zIndex: 1 },
+  close: { position: 'absolute', zIndex: 1 },
 }));

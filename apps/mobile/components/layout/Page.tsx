@@ -11,7 +11,7 @@ import { useWidthClass } from '@/hooks/useWidthClass';
 interface Props {
   /** One readable column, for forms and lists. */
   narrow?: boolean;
-  /** Runs under the status bar and to the window's edges. The screen then keeps its own controls clear. */
+  /** Runs under the status bar, at any width. The screen then keeps its own controls clear. */
   bleed?: boolean;
   /** On the card colour in place of the page's. */
   plain?: boolean;
@@ -26,7 +26,10 @@ export function Page({ narrow, bleed, plain, children }: Props) {
   const insets = useSafeAreaInsets();
   const top = wide ? 0 : insets.top;
   return (
-    <View role="main" style={[styles.page, plain && styles.plain]}>
+    <View
+      role="main"
+      style={[styles.page, plain && styles.plain, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       {offline && (
         <View accessible role="status" aria-live="polite" style={[styles.offline, { paddingTop: top + space.xs }]}>
           <Icon name="cloud-offline-outline" size="sm" />
@@ -38,12 +41,7 @@ export function Page({ narrow, bleed, plain, children }: Props) {
       <View
         style={[
           styles.content,
-          !bleed && {
-            maxWidth: narrow ? maxWidth.column : maxWidth.content,
-            marginTop: offline ? 0 : top,
-            paddingLeft: insets.left,
-            paddingRight: insets.right,
-          },
+          !bleed && { maxWidth: narrow ? maxWidth.column : maxWidth.content, marginTop: offline ? 0 : top },
         ]}
       >
         {children}

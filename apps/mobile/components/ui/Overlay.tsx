@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { motion, space } from '@/constants/metrics';
 import { useLessMotion } from '@/hooks/useLessMotion';
 import { useColours } from '@/hooks/useTheme';
 import { ease } from '@/utils/timing';
+import { FullWindow } from './FullWindow';
 
 interface Props {
   label: string;
@@ -20,7 +21,7 @@ export function Overlay({ label, onClose, centred, style, children }: Props) {
   const [drop] = useState(() => new Animated.Value(still ? 0 : space.xxl));
   useEffect(() => ease(drop, 0, motion.slow).start(), [drop]);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <FullWindow transparent aria-label={label} onRequestClose={onClose}>
       <View style={[styles.screen, centred && styles.centred]}>
         <View
           aria-hidden
@@ -30,7 +31,7 @@ export function Overlay({ label, onClose, centred, style, children }: Props) {
         />
         <Animated.View style={[styles.surface, style, { transform: [{ translateY: drop }] }]}>{children}</Animated.View>
       </View>
-    </Modal>
+    </FullWindow>
   );
 }
 
