@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import type { Api } from '../api/createApi';
 import { serverRegistration, type PushGateway, type Tap } from './pushGateway';
@@ -47,7 +48,9 @@ export function createDeviceGateway(api: Api, isOnScreen: (conversationId: strin
     },
     async deviceToken() {
       await makeChannel();
-      // This throws in Expo Go on Android, and in a build with no push credentials.
+      // On an iPhone, Expo Go would give its own token, which no gateway of ours can push to.
+      if (isRunningInExpoGo()) return null;
+      // This throws in a build with no push credentials.
       return Notifications.getDevicePushTokenAsync().then(
         ({ data }) => String(data),
         () => null,

@@ -32,6 +32,8 @@ export async function pickFiles({ kind, camera, most }: PickRequest): Promise<Pi
         allowsMultipleSelection: most > 1,
         selectionLimit: most,
         orderedSelection: true,
+        // Without this, picking a video that an iPhone has moved to iCloud fails.
+        shouldDownloadFromNetwork: true,
       }));
   return (assets ?? []).map(({ uri, fileSize, duration }) => ({
     kind,

@@ -1,0 +1,2 @@
+/** A browser's only link is its address bar. */
+export const systemLinks = { prefixes: [] };
