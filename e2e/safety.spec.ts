@@ -104,7 +104,6 @@ test('changing the password signs out the other device, whose owner is told how 
 });
 
 const withMail = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   mail: async ({}, use) => {
     const mail = await startMailServer();
     await use(mail);

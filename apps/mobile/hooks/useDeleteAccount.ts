@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
+import { refreshSearches } from '@/services/search/searchQueries';
 import { showToast } from '@/services/toasts';
 import { useGo } from './useGo';
 import { useServices } from './useServices';
 
 export function useDeleteAccount() {
-  const { api, network, session } = useServices();
+  const { api, network, session, queryClient } = useServices();
   const go = useGo();
 
   async function deleteAccount() {
@@ -21,6 +22,7 @@ export function useDeleteAccount() {
       });
     go({ screen: 'Browse' });
     await session.forgetDeleted(accountId);
+    void refreshSearches(queryClient);
     showToast('Your account has been deleted');
   }
 
