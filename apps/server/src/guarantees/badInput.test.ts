@@ -9,8 +9,8 @@ import { ask, outcomeOf, startWithRoutes } from './testing/asking';
 import { brokenBodies, faultsIn, forgedCursors } from './testing/badValues';
 
 const SEED = Number(process.env.SEED ?? 1);
-const BAD_REQUESTS = 9000;
-const BAD_FRAMES = 1000;
+const BAD_REQUESTS = 7500;
+const BAD_FRAMES = 2500;
 /** Some generated requests turn out to be valid, and may delete what the later ones name. */
 const REQUESTS_A_SCENE = 1500;
 
@@ -28,15 +28,20 @@ const printable = (value) => (typeof value === 'object' && value !== null ? JSON
 const asText = (fields) =>
   Object.fromEntries(Object.entries(fields).flatMap(([name, v]) => (v === undefined ? [] : [[name, printable(v)]])));
 
-/** For each part of a route that has a schema, ways to spoil a well-formed request. */
+/** Ways to spoil a well-formed request, for each part that has a schema. A part with more fields gets more of them. */
 function spoilersOf({ params, querystring, body, consumes }) {
-  const overlay = (part, schema, convert = (fields) => fields) =>
-    faultsIn(schema).map((faults) => (request) => ({ ...request, [part]: { ...request[part], ...convert(faults) } }));
+  const overlay = (part, schema, convert = (fields) => fields) => ({
+    weight: 1 + Object.keys(schema.shape ?? {}).length,
+    spoilers: faultsIn(schema).map((faults) => (request) => ({
+      ...request,
+      [part]: { ...request[part], ...convert(faults) },
+    })),
+  });
   return [
     params && overlay('params', params, asText),
     querystring && overlay('query', querystring, asText),
     body && (consumes ? overlay('form', body, asText) : overlay('body', body)),
-    body && brokenBodies.map((raw) => (request) => ({ ...request, raw })),
+    body && { weight: consumes ? 4 : 1, spoilers: brokenBodies.map((raw) => (request) => ({ ...request, raw })) },
   ].filter(Boolean);
 }
 
@@ -44,7 +49,10 @@ const errorsLogged = () => server.logLines.splice(0).filter((line) => line.start
 
 test('bad requests made from every schema are refused in the usual form, and none is a server error', async () => {
   const cases = ACCESS_TABLE.flatMap(([route, , request]) =>
-    spoilersOf(server.schemas.get(route)).map((spoilers) => spoilers.map((spoil) => ({ route, request, spoil }))),
+    spoilersOf(server.schemas.get(route)).map(({ weight, spoilers }) => ({
+      weight,
+      arbitrary: spoilers.map((spoil) => ({ route, request, spoil })),
+    })),
   );
   const failures = new Map();
   let [sent, refused, scene] = [0, 0];
