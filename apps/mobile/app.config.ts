@@ -7,6 +7,12 @@ const appId = process.env.APP_ID ?? 'uk.horsemarketplace.app';
 const linkHost = process.env.APP_LINK_HOST;
 const crashlyticsPlatforms = (['android', 'ios'] as const).filter((platform) => firebaseFiles[platform]);
 
+const firebasePlugins: ExpoConfig['plugins'] = [];
+if (crashlyticsPlatforms.length > 0)
+  firebasePlugins.push('@react-native-firebase/app', '@react-native-firebase/crashlytics');
+// Firebase comes to iOS as a Swift package, and stops `pod install` unless pods are linked dynamically.
+if (firebaseFiles.ios) firebasePlugins.push(['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }]);
+
 const config: ExpoConfig = {
   name: 'Horse Marketplace',
   slug: 'horse-marketplace',
@@ -18,11 +24,15 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     googleServicesFile: firebaseFiles.ios,
-    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    // Even an empty list would ask for the entitlement.
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    infoPlist: { NSLocalNetworkUsageDescription: 'Reach a marketplace server that runs on your own network.' },
   },
   android: {
     package: appId,
     googleServicesFile: firebaseFiles.android,
+    // Expo's template asks to draw over other apps, which this one never does.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -54,8 +64,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-video',
     'expo-web-browser',
-    'react-native-compressor',
-    ...(crashlyticsPlatforms.length > 0 ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+    ...firebasePlugins,
   ],
   extra: { crashlyticsPlatforms },
 };
