@@ -23,11 +23,15 @@ const server = spawn(process.execPath, ['apps/server/dist/main.js', 'demo'], {
 });
 
 // --clear, since Metro's cache would keep the address of an earlier run.
-const expo = spawn(process.execPath, [join(root, 'node_modules/expo/bin/cli'), 'start', '--clear'], {
-  cwd: join(root, 'apps/mobile'),
-  env: { EXPO_NO_TELEMETRY: '1', ...process.env, EXPO_PUBLIC_API_URL: PUBLIC_URL },
-  stdio: 'inherit',
-});
+const expo = spawn(
+  process.execPath,
+  [join(root, 'node_modules/expo/bin/cli'), 'start', '--clear', ...process.argv.slice(2)],
+  {
+    cwd: join(root, 'apps/mobile'),
+    env: { EXPO_NO_TELEMETRY: '1', ...process.env, EXPO_PUBLIC_API_URL: PUBLIC_URL },
+    stdio: 'inherit',
+  },
+);
 
 const [code] = await Promise.race([once(server, 'exit'), once(expo, 'exit'), once(process, 'SIGTERM').then(() => [0])]);
 server.kill();
