@@ -46,7 +46,7 @@ export async function createApp({ settings, log }: Context) {
     done();
   });
 
-  await addSecurityHeaders(app, settings);
+  addSecurityHeaders(app, settings);
   // The fastest level gets most of the saving on JSON for a fraction of the work.
   await app.register(compress, {
     encodings: ['gzip'],

@@ -1,15 +1,16 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
-export async function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
+export function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
   // A page may be opened by another name, such as localhost, while its media and socket use the public one.
   const publicOrigin = () => settings.publicUrl;
   const socketOrigin = () => settings.publicUrl.replace(/^http/, 'ws');
   const local = ["'self'", publicOrigin, 'blob:', 'data:'];
   const secure = settings.publicUrl.startsWith('https:');
 
-  await app.register(helmet, {
+  // Fastify's plugin for helmet parses these options again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults upgrade every request to https, which a phone on the local network cannot follow.
       useDefaults: false,
@@ -35,4 +36,7 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
     crossOriginOpenerPolicy: secure,
     originAgentCluster: secure,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
 }
