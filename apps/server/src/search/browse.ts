@@ -33,7 +33,7 @@ export async function browse(context: Context, keeper: IndexKeeper, request: Sea
   const results = await keeper.use((index): SearchResults => {
     const { search, correctedQ } = corrected(index, request);
     const matches = new Matches(index, search, now);
-    const found = index.list(matches.all);
+    const found = index.workspace.list(matches.all);
     return {
       ...toPage(context, index.page(found, page), page, now),
       total: found.length,

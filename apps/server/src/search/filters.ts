@@ -29,9 +29,12 @@ const between = (field: RangeField, min?: number, max?: number): Condition | und
 const mapped = (value: number | undefined, convert: (value: number) => number) =>
   value === undefined ? undefined : convert(value);
 
+export const marketCondition = ({ type, species }: Search) =>
+  all([...is('type', type && [type]), ...is('species', species && [species])]);
+
 /** Every filter, declared once. */
 const FILTERS: Record<FilterGroup | 'market' | 'seller', (search: Search, year: number) => Condition | undefined> = {
-  market: ({ type, species }) => all([...is('type', type && [type]), ...is('species', species && [species])]),
+  market: marketCondition,
   seller: ({ sellerId }) => (sellerId ? { kind: 'seller', text: sellerId } : undefined),
   height: ({ heightMin, heightMax }) =>
     between('heightInches', mapped(heightMin, handsToInches), mapped(heightMax, handsToInches)),

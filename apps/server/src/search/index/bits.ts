@@ -1,8 +1,6 @@
 /** A set of row numbers, one bit a row. */
 export type Bits = Int32Array;
 
-export const noBits = (rowCount: number): Bits => new Int32Array((rowCount + 31) >>> 5);
-
 /** A copy with room for `length` items, and as many again so that growing stays linear. */
 export function withRoom<Items extends Int32Array | Uint8Array | Float64Array>(items: Items, length: number): Items {
   if (length <= items.length) return items;
@@ -25,19 +23,21 @@ export class RowSet {
     this.bits[row >>> 5]! &= ~(1 << row);
   }
 
-  /** Its bits, at least as long as `like`. They are not a copy. */
-  beside(like: Bits): Bits {
-    if (like.length > this.bits.length) this.bits = withRoom(this.bits, like.length);
+  /** Its bits, at least this many words of them. They are not a copy. */
+  bitsFor(words: number): Bits {
+    if (words > this.bits.length) this.bits = withRoom(this.bits, words);
     return this.bits;
   }
 }
 
 export function unite(into: Bits, other: Bits) {
-  for (let at = 0; at < into.length; at++) into[at]! |= other[at]!;
+  for (let at = 0, end = into.length; at < end; at++) into[at]! |= other[at]!;
 }
 
-export function intersect(into: Bits, other: Bits) {
-  for (let at = 0; at < into.length; at++) into[at]! &= other[at]!;
+/** Overwrites `into`, which may be either of the two, with the rows that are in both. */
+export function intersect(into: Bits, first: Bits, second: Bits): Bits {
+  for (let at = 0, end = into.length; at < end; at++) into[at] = first[at]! & second[at]!;
+  return into;
 }
 
 function countOnes(word: number): number {
@@ -46,22 +46,33 @@ function countOnes(word: number): number {
   return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
-/** How many rows are in `bits`, or in both sets. */
-export function countRows(bits: Bits, other: Bits = bits): number {
+/** How many rows are in both sets. */
+export function countRows(bits: Bits, other: Bits): number {
   let count = 0;
-  for (let at = 0; at < bits.length; at++) count += countOnes(bits[at]! & other[at]!);
+  for (let at = 0, end = bits.length; at < end; at++) count += countOnes(bits[at]! & other[at]!);
   return count;
 }
 
-/** Writes the rows of a set into `scratch`, highest first, and gives the part that they fill. */
-export function listRows(bits: Bits, scratch: Int32Array): Int32Array {
+/** Writes the rows of a set into `list`, lowest first, and gives the part that they fill. It needs room for four more. */
+export function listRows(bits: Bits, list: Int32Array): Int32Array {
   let length = 0;
-  for (let at = bits.length - 1; at >= 0; at--) {
-    for (let word = bits[at]!; word !== 0;) {
-      const bit = 31 - Math.clz32(word);
-      scratch[length++] = (at << 5) | bit;
-      word ^= 1 << bit;
-    }
+  for (let at = 0, end = bits.length; at < end; at++) {
+    let word = bits[at]!;
+    const last = (at << 5) + 31;
+    let next = length;
+    length += countOnes(word);
+    // Four at a time, even past the word's last row, which costs less than a loop whose length cannot be predicted.
+    do {
+      list[next] = last - Math.clz32(word & -word);
+      word &= word - 1;
+      list[next + 1] = last - Math.clz32(word & -word);
+      word &= word - 1;
+      list[next + 2] = last - Math.clz32(word & -word);
+      word &= word - 1;
+      list[next + 3] = last - Math.clz32(word & -word);
+      word &= word - 1;
+      next += 4;
+    } while (word !== 0);
   }
-  return scratch.subarray(0, length);
+  return list.subarray(0, length);
 }

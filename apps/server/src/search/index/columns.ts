@@ -1,24 +1,19 @@
-import { RowSet, unite, withRoom, type Bits } from './bits';
+import { RowSet, withRoom, type Bits } from './bits';
 
 /** A column gives each row a small code, for counting, and keeps sets of rows, for filtering. */
-abstract class Column {
-  private codes = new Uint8Array(0);
+export abstract class Column {
+  codes = new Uint8Array(0);
+  /** How many rows had each code, in the last tally. */
+  readonly tallies = new Int32Array(256);
 
   protected setCode(row: number, code: number) {
     this.codes = withRoom(this.codes, row + 1);
     this.codes[row] = code;
   }
 
-  /** How many of these rows have each code. */
-  protected tally(rows: Int32Array): Int32Array {
-    const { codes } = this;
-    const counts = TALLY.fill(0);
-    for (let at = 0; at < rows.length; at++) counts[codes[rows[at]!]!]!++;
-    return counts;
-  }
+  /** The last tally, as a count for each value or band in order. */
+  abstract counts(): number[];
 }
-
-const TALLY = new Int32Array(256);
 
 abstract class ListedColumn<Value extends string> extends Column {
   protected readonly sets: RowSet[];
@@ -36,8 +31,8 @@ abstract class ListedColumn<Value extends string> extends Column {
     return place;
   }
 
-  markRows(value: string, into: Bits) {
-    unite(into, this.sets[this.placeOf(value)]!.beside(into));
+  rowsWith(value: string): RowSet {
+    return this.sets[this.placeOf(value)]!;
   }
 }
 
@@ -51,10 +46,8 @@ export class ChoiceColumn<Value extends string> extends ListedColumn<Value> {
     return this.values[place]!;
   }
 
-  /** In the order of `values`. */
-  count(rows: Int32Array): number[] {
-    const counts = this.tally(rows);
-    return this.values.map((_, place) => counts[place]!);
+  counts(): number[] {
+    return this.values.map((_, place) => this.tallies[place]!);
   }
 }
 
@@ -69,9 +62,8 @@ export class SetColumn<Value extends string> extends ListedColumn<Value> {
     for (const place of places) this.sets[place]!.add(row);
   }
 
-  /** In the order of `values`. */
-  count(rows: Int32Array): number[] {
-    const counts = this.tally(rows);
+  counts(): number[] {
+    const counts = this.tallies;
     return this.values.map((_, place) => {
       let sum = 0;
       for (let code = 0; code < 1 << this.values.length; code++) if (code & (1 << place)) sum += counts[code]!;
@@ -112,7 +104,7 @@ export class RangeColumn extends Column {
     // A band that the range covers only in part has its rows checked one by one.
     const firstWhole = min <= stops[low]! ? low : low + 1;
     const pastWhole = max >= (stops[high + 1] ?? Infinity) - 1 ? high + 1 : high;
-    const from = (band: number) => this.atLeast[band]!.beside(into);
+    const from = (band: number) => this.atLeast[band]!.bitsFor(into.length);
     const [touched, past, whole, afterWhole] = [from(low), from(high + 1), from(firstWhole), from(pastWhole)];
 
     for (let at = 0; at < into.length; at++) {
@@ -127,9 +119,7 @@ export class RangeColumn extends Column {
     }
   }
 
-  /** In the order of `stops`. */
-  count(rows: Int32Array): number[] {
-    const counts = this.tally(rows);
-    return this.stops.map((_, band) => counts[band]!);
+  counts(): number[] {
+    return this.stops.map((_, band) => this.tallies[band]!);
   }
 }

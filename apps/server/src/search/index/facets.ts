@@ -4,9 +4,10 @@ import { DISCIPLINES, SEXES, TRAITS } from '@horse-marketplace/domain/choices';
 import { COUNTY_NAMES, milesBetween, type CountyName } from '@horse-marketplace/domain/counties';
 import type { Facets } from '@horse-marketplace/domain/schemas/search';
 import { FILTER_GROUPS, MARKETS, RADII, type FilterGroup, type Market } from '@horse-marketplace/domain/search/query';
-import { conditionOf, PRICE_PARTS } from '../filters';
-import { countRows } from './bits';
+import { marketCondition, PRICE_PARTS } from '../filters';
+import { countRows, type Bits } from './bits';
 import type { Matches } from './matches';
+import { tally } from './tally';
 
 const KINDS_OF_BREED = BREED_IDS.map((breed) => breedsCoveredBy([breed]).map((kind) => BREED_IDS.indexOf(kind)));
 const MILES = COUNTY_NAMES.map((from) => COUNTY_NAMES.map((to) => milesBetween(from, to)));
@@ -48,15 +49,15 @@ function countRadii(chosen: readonly CountyName[], counts: readonly number[]): F
   };
 }
 
+const MARKET_CONDITIONS = Object.fromEntries(
+  Object.entries(MARKETS).map(([market, search]) => [market, marketCondition(search)!]),
+);
+
 function countMarkets(matches: Matches): Facets['types'] {
   const priced = matches.allBut(['market']);
-  const unpriced = matches.allBut(['market', ...PRICE_PARTS]);
-  const count = (market: Market) =>
-    countRows(
-      market === 'loans' ? unpriced : priced,
-      matches.index.matching(conditionOf(MARKETS[market], matches.now)),
-    );
-  return { horses: count('horses'), ponies: count('ponies'), loans: count('loans') };
+  const unpriced = PRICE_PARTS.some((part) => matches.has(part)) ? matches.allBut(['market', ...PRICE_PARTS]) : priced;
+  const count = (market: Market, among: Bits) => countRows(among, matches.index.matching(MARKET_CONDITIONS[market]!));
+  return { horses: count('horses', priced), ponies: count('ponies', priced), loans: count('loans', unpriced) };
 }
 
 function ageBars(years: readonly number[], counts: readonly number[], thisYear: number): number[] {
@@ -72,14 +73,18 @@ export function countFacets(matches: Matches, found: Int32Array): Facets {
   const without: Facets['without'] = {};
 
   // Traits narrow each other, so they are counted among the results. Other groups leave their own filter out.
-  const amongResults = (group: FilterGroup) => group === 'traits' || !matches.applies(group);
-  for (const group of GROUPS.filter(amongResults)) counts[group] = index.columns[COUNTED[group]].count(found);
+  const amongResults = GROUPS.filter((group) => group === 'traits' || !matches.applies(group));
+  const columnOf = (group: FilterGroup) => index.columns[COUNTED[group]];
+  tally(found, amongResults.map(columnOf)).forEach((tallied, place) => (counts[amongResults[place]!] = tallied));
   for (const group of GROUPS.filter((group) => matches.applies(group))) {
-    const wider = matches.without(group);
-    without[group] = countRows(wider);
-    counts[group] ??= index.columns[COUNTED[group]].count(index.list(wider));
+    const wider = index.workspace.list(matches.without(group));
+    without[group] = wider.length;
+    counts[group] ??= tally(wider, [columnOf(group)])[0]!;
   }
-  if (search.q) without.q = countRows(matches.without('q', 'qPrice'));
+  if (search.q) {
+    const wider = matches.without('q', 'qPrice');
+    without.q = countRows(wider, wider);
+  }
 
   const { county, withinMiles } = search;
   const counties = withinMiles ? MILES.map((miles) => sumWithin(miles, withinMiles, counts.county)) : counts.county;

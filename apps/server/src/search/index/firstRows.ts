@@ -13,23 +13,31 @@ export function firstRows(
   const sign = ORDERS[order].descending ? -1 : 1;
   const keyOf = (value: number) => (Number.isNaN(value) ? Infinity : sign * value);
   const afterKey = after ? keyOf(after.value ?? NaN) : -Infinity;
-  const kept: { row: number; key: number; id: string }[] = [];
+  const kept: number[] = [];
+  const keys: number[] = [];
   let worstKey = Infinity;
 
-  for (let at = 0; at < rows.length; at++) {
+  // From the end, where the newest are, so that the worst kept is soon hard to beat.
+  for (let at = rows.length - 1; at >= 0; at--) {
     const row = rows[at]!;
     const key = keyOf(values[row]!);
     if (key > worstKey || key < afterKey) continue;
-    const id = idOf(row);
-    if (key === afterKey && id >= after!.id) continue;
+    if (key === afterKey && idOf(row) >= after!.id) continue;
 
     let place = kept.length;
-    while (place > 0 && (key < kept[place - 1]!.key || (key === kept[place - 1]!.key && id > kept[place - 1]!.id)))
-      place--;
-    if (place > limit) continue;
-    kept.splice(place, 0, { row, key, id });
-    if (kept.length > limit + 1) kept.pop();
-    worstKey = kept[limit]?.key ?? Infinity;
+    for (; place > 0; place--) {
+      const before = keys[place - 1]!;
+      if (key > before || (key === before && idOf(row) < idOf(kept[place - 1]!))) break;
+      kept[place] = kept[place - 1]!;
+      keys[place] = before;
+    }
+    kept[place] = row;
+    keys[place] = key;
+    if (kept.length > limit + 1) {
+      kept.pop();
+      keys.pop();
+    }
+    worstKey = keys[limit] ?? Infinity;
   }
-  return kept.map(({ row }) => row);
+  return kept;
 }

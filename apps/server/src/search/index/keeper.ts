@@ -38,7 +38,7 @@ export class IndexKeeper {
       while (index.version < version) {
         await (this.catchingUp ??= this.catchUp(index, version).finally(() => (this.catchingUp = undefined)));
       }
-      return read(index);
+      return index.workspace.during(() => read(index));
     } catch (error) {
       this.context.log.error({ err: error }, 'The search index failed, so the database answers until it is rebuilt');
       if (this.index === index) this.index = undefined;

@@ -9,10 +9,11 @@ import type { ListingRow } from '../../listings/tables';
 import type { CardRow } from '../../listings/views';
 import type { Condition } from '../filters';
 import { ORDERS, type PageRequest } from '../ordering';
-import { countRows, intersect, listRows, noBits, RowSet, unite, withRoom, type Bits } from './bits';
+import { countRows, intersect, RowSet, unite, type Bits } from './bits';
 import { ChoiceColumn, RangeColumn, SetColumn } from './columns';
 import { firstRows } from './firstRows';
 import { Postings } from './postings';
+import { Workspace } from './workspace';
 
 export interface IndexedListing extends Pick<
   ListingRow,
@@ -42,13 +43,13 @@ export class ListingIndex {
     publishedAt: new RangeColumn([0]),
   };
 
+  readonly workspace = new Workspace();
   readonly words = new Postings();
   private readonly namePhrases = new Postings();
   private readonly sellerRows = new Map<string, number[]>();
   private readonly cards: (CardRow | undefined)[] = [];
   private readonly rowOfId = new Map<string, number>();
   private readonly live = new RowSet();
-  private scratch = new Int32Array(0);
 
   get liveCount(): number {
     return this.rowOfId.size;
@@ -96,37 +97,47 @@ export class ListingIndex {
 
     this.rowOfId.set(card.id, row);
     this.live.add(row);
+    this.workspace.makeRoom(this.cards.length);
   }
 
-  /** The live rows that meet a condition, as a set that the caller may change. */
-  matching(condition: Condition): Bits {
-    const bits = this.marked(condition);
-    intersect(bits, this.live.beside(bits));
-    return bits;
+  /** The live rows that are in all of these sets. */
+  liveIn(sets: readonly Bits[]): Bits {
+    const found = this.workspace.take();
+    const live = this.live.bitsFor(found.length);
+    intersect(found, live, sets[0] ?? live);
+    for (const bits of sets.slice(1)) intersect(found, found, bits);
+    return found;
   }
 
   count(condition: Condition): number {
-    return countRows(this.matching(condition));
+    return this.workspace.during(() => countRows(this.liveIn([]), this.matching(condition)));
   }
 
-  private marked(condition: Condition): Bits {
-    if (condition.kind === 'all' && condition.of.length > 0) {
-      return condition.of.map((part) => this.marked(part)).reduce((bits, other) => (intersect(bits, other), bits));
+  /** The rows, live or dead, that meet a condition. The set may be the index's own, so it must not be changed. */
+  matching(condition: Condition): Bits {
+    const { workspace } = this;
+    if ('of' in condition && condition.of.length === 1) return this.matching(condition.of[0]!);
+    if ('value' in condition) return this.columns[condition.field].rowsWith(condition.value).bitsFor(workspace.words);
+
+    const found = workspace.take();
+    if (condition.kind === 'all') {
+      const [first, ...rest] = condition.of;
+      let soFar = first ? this.matching(first) : found.fill(-1);
+      for (const part of rest) soFar = workspace.during(() => intersect(found, soFar, this.matching(part)));
+      return soFar;
     }
-    const bits = noBits(this.cards.length);
-    this.mark(condition, bits);
-    return bits;
+    this.mark(condition, found.fill(0));
+    return found;
   }
 
   private mark(condition: Condition, into: Bits): void {
     switch (condition.kind) {
       case 'all':
-        return unite(into, condition.of.length > 0 ? this.marked(condition) : this.live.beside(into));
-      case 'any':
-        return condition.of.forEach((part) => this.mark(part, into));
       case 'is':
       case 'has':
-        return this.columns[condition.field].markRows(condition.value, into);
+        return unite(into, this.matching(condition));
+      case 'any':
+        return condition.of.forEach((part) => this.mark(part, into));
       case 'between':
         return this.columns[condition.field].markRows(condition.min ?? 0, condition.max ?? Infinity, into);
       case 'seller':
@@ -138,12 +149,6 @@ export class ListingIndex {
       case 'namePhrase':
         return this.namePhrases.markRows(condition.text, into);
     }
-  }
-
-  /** The rows of a set. The list is good until the next call. */
-  list(bits: Bits): Int32Array {
-    this.scratch = withRoom(this.scratch, this.cards.length);
-    return listRows(bits, this.scratch);
   }
 
   /** A page of these rows, with one more if there is a page after it. */

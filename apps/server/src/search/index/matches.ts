@@ -1,6 +1,6 @@
 import type { Search } from '@horse-marketplace/domain/search/query';
 import { ignoredParts, partsOf, type Part } from '../filters';
-import { intersect, type Bits } from './bits';
+import type { Bits } from './bits';
 import type { ListingIndex } from './listingIndex';
 
 /** The rows that a search finds, and those that it would find with some of its parts left out. */
@@ -19,8 +19,12 @@ export class Matches {
     this.all = this.allBut(this.ignored);
   }
 
+  has(part: Part): boolean {
+    return this.ofPart.has(part);
+  }
+
   applies(part: Part): boolean {
-    return this.ofPart.has(part) && !this.ignored.includes(part);
+    return this.has(part) && !this.ignored.includes(part);
   }
 
   without(...parts: Part[]): Bits {
@@ -29,9 +33,8 @@ export class Matches {
 
   /** Unlike `without`, this applies a price even when the search is for loans. */
   allBut(parts: readonly Part[]): Bits {
-    const [first, ...rest] = [...this.ofPart].flatMap(([part, bits]) => (parts.includes(part) ? [] : [bits]));
-    const found = first?.slice() ?? this.index.matching({ kind: 'all', of: [] });
-    for (const bits of rest) intersect(found, bits);
-    return found;
+    const sets = [];
+    for (const [part, bits] of this.ofPart) if (!parts.includes(part)) sets.push(bits);
+    return this.index.liveIn(sets);
   }
 }

@@ -26,13 +26,13 @@ class RowList {
 
   private makeDense() {
     const dense = new RowSet();
-    this.markRows(dense.beside(new Int32Array((this.last >>> 5) + 1)));
+    this.markRows(dense.bitsFor((this.last >>> 5) + 1));
     this.dense = dense;
     this.gaps = new Uint8Array(0);
   }
 
   markRows(into: Bits) {
-    if (this.dense) return unite(into, this.dense.beside(into));
+    if (this.dense) return unite(into, this.dense.bitsFor(into.length));
     const { gaps, length } = this;
     for (let at = 0, row = -1, shift = 0; at < length; at++) {
       const byte = gaps[at]!;
