@@ -31,6 +31,12 @@ interface Envelope {
 const POSTGRES_CHANNEL = 'marketplace';
 const RECONNECTED = 'bus reconnected';
 
+/** How many processes have this PostgreSQL database open. */
+export async function countListeners(db: Database) {
+  const listening = `listen "${POSTGRES_CHANNEL}"`;
+  return db.$count(sql`pg_stat_activity`, sql`datname = current_database() and query = ${listening}`);
+}
+
 /** With no `databaseUrl` the database is embedded, and there is no other process to tell. */
 export async function openBus(db: Database, databaseUrl: string | undefined, log: Log) {
   const origin = randomUUID();

@@ -5,10 +5,11 @@ import { fromNow, HOUR, MINUTE, systemClock, type Clock } from './clock';
 import type { Context } from './context';
 import { migrateDatabase } from './database/database';
 import { maintainEmbedded, openEmbedded, type EmbeddedSource } from './database/embedded';
+import { refuseIfMoved } from './database/movedMarker';
 import { openPostgres } from './database/postgres';
-import { openDiskStore, unfinishedFolder } from './files/diskStore';
+import { unfinishedFolder } from './files/diskStore';
 import { removeLeftovers } from './files/leftovers';
-import { openS3Store } from './files/s3Store';
+import { filesFolder, openFileStore } from './files/openFileStore';
 import { toApiError } from './http/errors';
 import { createLog, type Log } from './log';
 import { createRateLimits } from './rateLimits';
@@ -29,10 +30,10 @@ export type OpenContext = Context & { close(): Promise<void> };
 export async function openContext(settings: Settings, overrides: Overrides = {}): Promise<OpenContext> {
   const { dataDir, tempDir, databaseUrl, s3 } = settings;
   const { clock = systemClock, log = createLog(settings.logLevel) } = overrides;
-  const filesDir = join(dataDir, 'files');
+  if (!databaseUrl) refuseIfMoved(dataDir);
 
   await mkdir(tempDir, { recursive: true, mode: 0o700 });
-  const files = s3 ? openS3Store(s3, tempDir) : await openDiskStore(filesDir);
+  const files = await openFileStore(settings);
   const connection = databaseUrl
     ? openPostgres(databaseUrl)
     : await openEmbedded(overrides.embedded ?? { folder: join(dataDir, 'database') }, log);
@@ -46,7 +47,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     const sweeps = createSweeps(connection.withLock, log);
     if (!databaseUrl) sweeps.register('databaseUpkeep', 10 * MINUTE, () => maintainEmbedded(db));
     sweeps.register('leftovers', HOUR, async () => {
-      const folders = s3 ? [tempDir] : [tempDir, unfinishedFolder(filesDir)];
+      const folders = s3 ? [tempDir] : [tempDir, unfinishedFolder(filesFolder(dataDir))];
       for (const folder of folders) await removeLeftovers(folder, fromNow(clock, -6 * HOUR));
     });
     const limits = createRateLimits({ db, clock, sweeps, secret, factor: settings.rateLimitFactor });

@@ -7,9 +7,9 @@ export const BODY_LIMIT_BYTES = 64 * 1024;
 
 /** The system's code for a full disk, and PostgreSQL's. */
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
-/** Network faults, then PostgreSQL's codes for a lost connection, a shutdown and too many clients. */
+/** Network faults, then PostgreSQL's codes for a lost connection, a shutdown, too many clients and read-only. */
 const OUTAGE_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08...|57P0.|53300)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08...|57P0.|53300|25006)$/;
 /** The `pg` driver gives these no code. */
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying|timeout expired|Client .* not queryable)/;
 
