@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 export type Member = SignedIn & { email: string; password: string };
 
-const A_HORSE: NewListing = {
+export const A_HORSE: NewListing = {
   type: 'sale',
   name: 'Silver Fern',
   breed: 'connemara',

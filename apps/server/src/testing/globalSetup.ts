@@ -1,6 +1,6 @@
-import { buildWorkers } from '../../../../scripts/buildServer';
+import { buildServer } from '../../../../scripts/buildServer';
 import { migratedSnapshot } from './snapshot';
 
 export async function setup() {
-  await Promise.all([buildWorkers(), migratedSnapshot()]);
+  await Promise.all([buildServer(), migratedSnapshot()]);
 }

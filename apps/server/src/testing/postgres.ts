@@ -22,9 +22,9 @@ function runAs() {
 }
 
 /** A real PostgreSQL in a temporary folder. `stop` and `start` keep its data and address; `remove` ends it. */
-export async function startPostgres() {
+export async function startPostgres(parent = tmpdir()) {
   if (!binDir) throw new Error('PostgreSQL is not installed: initdb is not on PATH');
-  const folder = mkdtempSync(join(tmpdir(), 'postgres-'));
+  const folder = mkdtempSync(join(parent, 'postgres-'));
   const user = runAs();
   if (user) chownSync(folder, user.uid, user.gid);
   const run = async (program: string, ...options: string[]) =>
