@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
 
 export interface ServerProcess {
   url: string;
@@ -12,7 +12,7 @@ export interface ServerProcess {
 }
 
 /** SERVER_PROGRAM puts an installed package's command in place of the one built here. */
-const PROGRAM = process.env.SERVER_PROGRAM ?? join(import.meta.dirname, '../../apps/server/dist/main.js');
+const PROGRAM = process.env.SERVER_PROGRAM ?? fileURLToPath(new URL('../../apps/server/dist/main.js', import.meta.url));
 
 /** Runs the built server on a free loopback port, with no settings but those given, and waits until it is ready. */
 export async function launchServer(

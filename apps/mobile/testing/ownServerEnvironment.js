@@ -5,7 +5,6 @@ const tsx = require('tsx/cjs/api');
 const SharedServerEnvironment = require('./environment');
 
 const load = (name) => tsx.require(`../../../scripts/support/${name}.ts`, `${__dirname}/ownServerEnvironment.js`);
-const program = join(__dirname, '../../server/dist/main.js');
 
 /** Gives a test file a server of its own as the `market`, which `market.crashAndRestart` kills and starts again. */
 module.exports = class extends SharedServerEnvironment {
@@ -13,7 +12,7 @@ module.exports = class extends SharedServerEnvironment {
     await super.setup();
     this.folder = await mkdtemp(join(tmpdir(), 'horse-own-server-'));
     const start = async (PORT) => {
-      this.server = await load('serverProcess').launchServer({ DATA_DIR: this.folder, PORT }, { program });
+      this.server = await load('serverProcess').launchServer({ DATA_DIR: this.folder, PORT });
     };
     await start('0');
     const { url } = this.server;

@@ -108,15 +108,6 @@ function forOthers(listing: OwnListing): PublicListing | UnavailableListing | un
   return { view: 'unavailable', id, name, status, cover };
 }
 
-/** Listings as anyone may see them, by id, in two queries. Those never published are left out. */
-export async function readPublicViews(
-  context: Context,
-  ids: string[],
-): Promise<Map<string, PublicListing | UnavailableListing>> {
-  const views = (await readOwnListings(context, context.db, ids)).flatMap((listing) => forOthers(listing) ?? []);
-  return new Map(views.map((view) => [view.id, view]));
-}
-
 export async function readListingAs(context: Context, id: string, viewerId?: string): Promise<ListingView | undefined> {
   const [listing] = await readOwnListings(context, context.db, [id]);
   if (!listing || (listing.sellerId === viewerId && listing.status !== 'removed')) return listing;

@@ -102,4 +102,3 @@ export async function startTestServer({ env = {}, prepare }: Options = {}) {
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-export type TestUser = Awaited<ReturnType<TestServer['signUp']>>;

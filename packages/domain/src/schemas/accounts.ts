@@ -71,7 +71,6 @@ export const signedIn = z.object({ accessToken: z.string(), refreshToken: z.stri
 
 export type Registration = z.input<typeof registration>;
 export type Credentials = z.input<typeof credentials>;
-export type AccountChanges = z.input<typeof accountChanges>;
 export type Person = z.infer<typeof person>;
 export type SellerSummary = z.infer<typeof sellerSummary>;
 export type Seller = z.infer<typeof seller>;
