@@ -4,7 +4,6 @@ import { expect, test } from './support/test';
 import { playingVideos } from './support/videos';
 
 test.use({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   market: async ({}, use) => {
     const settings = { DATA_DIR: `${process.env.EMPTY_DATA_DIR}-demo`, WEB_DIR: process.env.WEB_DIR };
     const demo = await launchServer(settings, { command: 'demo' });

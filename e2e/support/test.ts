@@ -36,7 +36,6 @@ export const test = base.extend({
   baseURL: ({ market }, use) => use(market.url),
 
   /** Fails the test if any page that it watches throws, or logs an error or a warning. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   watchConsole: async ({}, use) => {
     const complaints = [];
     await use((context) => {
