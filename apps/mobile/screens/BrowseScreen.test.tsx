@@ -1,5 +1,6 @@
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createSeenHorses } from '@/services/search/browsingMemory';
 import { resultsQuery } from '@/services/search/searchQueries';
 import { market } from '@/testing/market';
@@ -7,13 +8,15 @@ import { createPhone, replyWith } from '@/testing/phone';
 import { renderApp } from '@/testing/renderApp';
 import { until } from '@/testing/until';
 
-const quillon = () => screen.findByRole('link', { name: /^Quillon, £9,500, 16.1hh/ });
+// Both presets share one server, so each needs a horse that only it will find.
+const NAME = `quillon${Platform.OS}`;
+const quillon = () => screen.findByRole('link', { name: new RegExp(`^${NAME}, £9,500, 16.1hh`) });
 
 test('a restart with no connection shows the same search and its horses', async () => {
-  await market.publish(await market.signUp(), { name: 'Quillon', heightHands: 16.1 });
+  await market.publish(await market.signUp(), { name: NAME, heightHands: 16.1 });
   const { phone, services } = await renderApp();
   const field = await screen.findByLabelText('Search horses');
-  fireEvent.changeText(field, 'quillon over 16hh');
+  fireEvent.changeText(field, `${NAME} over 16hh`);
   fireEvent(field, 'submitEditing');
   await screen.findByText('1 horse');
   await screen.findByRole('button', { name: 'Remove From 16.0hh' });
@@ -27,7 +30,7 @@ test('a restart with no connection shows the same search and its horses', async 
   await renderApp({ phone });
   expect(await quillon()).toBeOnTheScreen();
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Search horses')).toHaveDisplayValue('quillon');
+  expect(screen.getByLabelText('Search horses')).toHaveDisplayValue(NAME);
   expect(screen.getByRole('button', { name: 'Filters, 1 active' })).toBeOnTheScreen();
 });
 
