@@ -176,3 +176,23 @@ test('submitting lifts the bounds into filters and moves the switch', () => {
 test('a submitted bound drops the other end of its range only if they clash', () => {
   expect(submitKeywords({ q: 'over 16hh 5yo+', heightMax: 15, ageMax: 9 })).toEqual({ heightMin: 16, ...age(5, 9) });
 });
+
+test.each(['within 50 miles of Kent', '50 miles from kent,', 'under 50miles of KENT'])(
+  '"%s" searches the counties in reach, and becomes the county filter',
+  (distance) => {
+    const q = `first pony ${distance} under £4,000`;
+    const { counties } = readKeywords(q).terms.at(-1);
+    expect(counties).toEqual(expect.arrayContaining(['Kent', 'Essex']));
+    expect(counties).not.toContain('Devon');
+    expect(submitKeywords({ q })).toMatchObject({
+      q: 'first pony',
+      county: ['Kent'],
+      withinMiles: 50,
+      priceMax: 400_000,
+    });
+  },
+);
+
+test('a distance from no county is explained', () => {
+  expect(readKeywords('cob within 50 miles of me').hints).toEqual([expect.stringContaining('Measure from a county')]);
+});

@@ -1,5 +1,7 @@
+import { countiesWithin } from '../counties';
 import { foldedWords } from '../text';
 import { liftBounds } from './bounds';
+import { liftDistance, type Distance } from './distance';
 import { completionsOf, noMeaning, phraseBook, phrasesAt, type Meaning } from './phrases';
 import { MARKETS, RANGES, type Bounds, type Market, type Search } from './query';
 
@@ -15,12 +17,13 @@ export interface Term extends Meaning {
 
 export interface Keywords {
   bounds: Bounds;
+  distance: Distance | undefined;
   terms: Term[];
   /** Why a height, age or price was left out, to show under the field. */
   hints: string[];
   /** The side of the type switch that "pony" or "loan" asks for. */
   market: Market | undefined;
-  /** The text without its bounds. */
+  /** The text without its bounds and distance. */
   remainder: string;
 }
 
@@ -93,15 +96,19 @@ function marketOf(words: readonly string[]): Market | undefined {
 
 /** Reads the keyword field: `15.2-16.1hh connie mare under 8k kent`. */
 export function readKeywords(typed: string): Keywords {
-  const { wording, ...lifted } = liftBounds(typed);
+  const { distance, rest } = liftDistance(typed);
+  const { wording, ...lifted } = liftBounds(rest);
   const words = foldedWords(wording);
-  return { ...lifted, terms: readTerms(words), market: marketOf(words) };
+  const terms = readTerms(words);
+  if (distance) terms.push({ ...emptyTerm(), counties: countiesWithin(distance.county, distance.withinMiles) });
+  if (/\d ?miles\b/i.test(wording)) lifted.hints.push('Measure from a county, as in “within 50 miles of Kent”');
+  return { ...lifted, distance, terms, market: marketOf(words) };
 }
 
 /** The search once its keywords are submitted: their bounds become filters, and "pony" or "loan" moves the switch. */
 export function submitKeywords(search: Search): Search {
-  const { bounds, market, remainder } = readKeywords(search.q ?? '');
-  const next = { ...search, ...bounds, ...(market && MARKETS[market]), q: remainder || undefined };
+  const { bounds, distance, market, remainder } = readKeywords(search.q ?? '');
+  const next = { ...search, ...bounds, ...distance, ...(market && MARKETS[market]), q: remainder || undefined };
   for (const [min, max] of Object.values(RANGES)) {
     if ((next[min] ?? 0) > (next[max] ?? Infinity)) delete next[min in bounds ? max : min];
   }
