@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { keepAppOffline } from '@/services/cache/keepAppOffline';
 import type { LaterCodeState } from './laterCode';
 
 export const useLaterCode = create<LaterCodeState>((set, get) => ({
@@ -7,7 +8,10 @@ export const useLaterCode = create<LaterCodeState>((set, get) => ({
     if (get().code) return;
     set({ failed: false });
     import('./laterCode').then(
-      ({ laterCode }) => set({ code: laterCode }),
+      ({ laterCode }) => {
+        set({ code: laterCode });
+        keepAppOffline();
+      },
       (error: Error) => {
         console.warn(error);
         set({ failed: true });

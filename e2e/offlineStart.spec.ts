@@ -1,0 +1,35 @@
+import { openTab, signIn } from './support/steps';
+import { expect, test } from './support/test';
+
+test('with the server gone, a reload still shows Compare, Browse and an unsent message', async ({ page, market }) => {
+  const [seller, buyer] = await Promise.all([market.signUp(), market.signUp()]);
+  for (const name of ['Ash', 'Clover']) {
+    const { id } = await market.publish(seller, { name });
+    await market.call(buyer, 'PUT', `/favourites/${id}`, {});
+  }
+  await signIn(page, buyer);
+  await expect(page.getByText('2 horses')).toBeVisible();
+  await openTab(page, 'Stable');
+  for (const name of ['Ash', 'Clover']) await page.getByRole('checkbox', { name: `Compare ${name}` }).click();
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
+
+  await market.stop('SIGKILL');
+  await page.getByRole('button', { name: 'Compare 2' }).click();
+  await page.reload();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+  await expect(page.getByRole('cell', { name: /^Price: Clover/ })).toBeVisible();
+  const drawing = page.locator('img[src*="standing-horse"]').first();
+  await expect.poll(() => drawing.evaluate(({ naturalWidth }) => naturalWidth)).toBeGreaterThan(0);
+
+  await page.getByRole('button', { name: 'Message the owner of Ash' }).click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Is she good to box?');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Pending')).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByText('2 horses')).toBeVisible();
+
+  await market.start();
+  const lastMessages = async () =>
+    (await market.call(seller, 'GET', '/conversations')).items.map(({ lastMessage }) => lastMessage.body);
+  await expect.poll(lastMessages).toEqual(['Is she good to box?']);
+});
