@@ -36,7 +36,17 @@ test('Acceptance check 7: three ticked horses give three columns with matching r
   await expect(row(page, 'Price').getByRole('cell')).toHaveText([/£9,500/, /£11,000£1,500 more/, /LoanFull loan/]);
 
   const edges = new Set();
-  for (const name of ['Price', 'Age', 'Height', 'Breed', 'Discipline', 'Sex', 'County', 'Novice ride', 'Your note']) {
+  for (const name of [
+    'Price',
+    'Age',
+    'Height',
+    'Breed',
+    'Discipline',
+    'Sex',
+    'County',
+    'Seller says: Novice ride',
+    'Your note',
+  ]) {
     const boxes = await row(page, name)
       .getByRole('cell')
       .evaluateAll((cells) => cells.map((cell) => cell.getBoundingClientRect().toJSON()));
@@ -83,4 +93,19 @@ test('columns play one video at a time, step through photos, swap, and are share
   await button(page, 'Message the owner of Bramble').click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
+});
+
+test('at 200% text no price or title breaks across lines, and Account stays in reach', async ({ page, context }) => {
+  const browser = await context.newCDPSession(page);
+  await browser.send('Page.enable');
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+  const linesOf = (text) =>
+    text.evaluate((element) => Math.round(element.offsetHeight / parseFloat(getComputedStyle(element).lineHeight)));
+  await expect(page.getByText('£11,000', { exact: true })).toHaveCSS('font-size', '34px');
+  expect(await linesOf(page.getByText('£11,000', { exact: true }))).toBe(1);
+  expect(await linesOf(page.getByRole('heading', { name: 'Compare' }))).toBe(1);
+
+  await page.goto('/');
+  await expect(page.getByRole('link', { name: 'Account' })).toBeInViewport({ ratio: 1 });
 });

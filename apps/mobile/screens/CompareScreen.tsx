@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { ComparisonView } from '@/components/compare/ComparisonView';
 import { StackHeader } from '@/components/layout/headings';
 import { Page } from '@/components/layout/Page';
+import { StableBlank } from '@/components/stable/StableBlank';
 import { Chip } from '@/components/ui/Chip';
 import { DiscButton } from '@/components/ui/DiscButton';
 import { EmptyCard } from '@/components/ui/EmptyCard';
-import { LoadingRows } from '@/components/ui/Loading';
 import { space } from '@/constants/metrics';
 import { useComparison } from '@/hooks/useComparison';
+import { useCramped } from '@/hooks/useCramped';
 import { useServices } from '@/hooks/useServices';
 import { shareText } from '@/services/share/shareText';
 import type { RouteProps } from '@/types/navigation';
@@ -19,18 +20,22 @@ export function CompareScreen({ route }: RouteProps<'Compare'>) {
   const { clock } = useServices();
   const [differencesOnly, setDifferencesOnly] = useState(false);
   const horses = comparison.entries.map(({ listing }) => listing);
+  const cramped = useCramped();
+  const toggle = (
+    <Chip
+      label="Differences only"
+      selected={differencesOnly}
+      style={styles.toggle}
+      onPress={() => setDifferencesOnly(!differencesOnly)}
+    />
+  );
 
   return (
     <Page plain>
       <StackHeader title="Compare">
         {horses.length > 1 && (
           <>
-            <Chip
-              label="Differences only"
-              selected={differencesOnly}
-              style={styles.toggle}
-              onPress={() => setDifferencesOnly(!differencesOnly)}
-            />
+            {!cramped && toggle}
             <DiscButton
               icon="share-outline"
               label="Share this comparison"
@@ -41,9 +46,13 @@ export function CompareScreen({ route }: RouteProps<'Compare'>) {
         )}
       </StackHeader>
       {horses.length > 0 ? (
-        <ComparisonView {...comparison} differencesOnly={differencesOnly} />
-      ) : comparison.status === 'loading' ? (
-        <LoadingRows />
+        <ComparisonView
+          {...comparison}
+          differencesOnly={differencesOnly}
+          lead={cramped && horses.length > 1 && toggle}
+        />
+      ) : comparison.status !== 'ready' ? (
+        <StableBlank />
       ) : (
         <EmptyCard
           icon="git-compare-outline"
@@ -57,6 +66,6 @@ export function CompareScreen({ route }: RouteProps<'Compare'>) {
 }
 
 const styles = StyleSheet.create({
-  toggle: { maxWidth: '45%', paddingHorizontal: space.md },
+  toggle: { paddingHorizontal: space.md },
   share: { marginLeft: -space.sm, marginRight: -space.md },
 });

@@ -59,8 +59,8 @@ export function compareHorses(entries: AvailableEntry[], home: CountyName | null
   const claimed = TRAITS.filter((trait) => entries.some(({ listing }) => listing.traits?.includes(trait)));
   const traitRows = claimed.map((trait) =>
     row(
-      TRAIT_NAMES[trait],
-      ({ traits }) => traits && (traits.includes(trait) ? { text: 'Seller says yes', good: true } : NOT_STATED),
+      `Seller says: ${TRAIT_NAMES[trait]}`,
+      ({ traits }) => traits && (traits.includes(trait) ? { text: 'Yes', good: true } : NOT_STATED),
     ),
   );
 

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { FormFooter } from '@/components/ui/FormFooter';
 import { space } from '@/constants/metrics';
 import { useAccountId } from '@/hooks/useAccount';
+import { useCramped } from '@/hooks/useCramped';
 import { useMessageOwner } from '@/hooks/useMessageOwner';
 import { useWidthClass } from '@/hooks/useWidthClass';
 import type { SavedHorse } from '@/types/stable';
@@ -13,6 +14,7 @@ export function ColumnActions({ horses }: { horses: SavedHorse[] }) {
   const messageOwner = useMessageOwner();
   const me = useAccountId();
   const { wide } = useWidthClass();
+  const cramped = useCramped();
   return (
     <FormFooter style={[styles.footer, wide && styles.wide]}>
       {horses.map((horse) => (
@@ -20,9 +22,9 @@ export function ColumnActions({ horses }: { horses: SavedHorse[] }) {
           <Button
             small
             variant="dark"
-            icon="chatbubble-outline"
-            label="Message"
-            aria-label={`Message the owner of ${horse.name}`}
+            icon={cramped ? undefined : 'chatbubble-outline'}
+            label={cramped ? 'Ask' : 'Message'}
+            aria-label={`${cramped ? 'Ask' : 'Message'} the owner of ${horse.name}`}
             disabled={horse.sellerId === me}
             style={styles.button}
             onPress={() => messageOwner(horse)}

@@ -7,10 +7,12 @@ import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { PlayingVideo } from '@/components/video/PlayingVideo';
 import { radius, size, space } from '@/constants/metrics';
+import { useCramped } from '@/hooks/useCramped';
 import { useOffline } from '@/hooks/useOffline';
 import { themedStyles } from '@/hooks/useTheme';
 import { useVideoTurn } from '@/hooks/useVideoTurn';
 import { useWidthClass } from '@/hooks/useWidthClass';
+import { showToast } from '@/services/toasts';
 import type { SavedHorse } from '@/types/stable';
 import { columns } from './columns';
 
@@ -18,6 +20,7 @@ import { columns } from './columns';
 export function ColumnMedia({ horse, onDrop }: { horse: SavedHorse; onDrop: () => void }) {
   const styles = useStyles();
   const { compact } = useWidthClass();
+  const cramped = useCramped();
   const offline = useOffline();
   const { playing, play, stop } = useVideoTurn();
   const [step, setStep] = useState<number>();
@@ -25,6 +28,12 @@ export function ColumnMedia({ horse, onDrop }: { horse: SavedHorse; onDrop: () =
   const whole = step === undefined ? undefined : photoUrls[step];
   const next = ((step ?? -1) + 1) % photoUrls.length;
   const videoLabel = `video of ${name}`;
+
+  function backToCover() {
+    setStep(undefined);
+    showToast(offline ? 'More photos need a connection' : "That photo didn't load");
+  }
+
   return (
     <View style={[columns.column, styles.frame, { aspectRatio: compact ? 1.08 : 3 / 2 }]}>
       <Touchable
@@ -34,7 +43,7 @@ export function ColumnMedia({ horse, onDrop }: { horse: SavedHorse; onDrop: () =
         onPress={() => setStep(next)}
       >
         {whole ? (
-          <Photo uri={whole} contentFit="contain" style={styles.fill} onError={() => setStep(undefined)} />
+          <Photo uri={whole} contentFit="contain" style={styles.fill} onError={backToCover} />
         ) : (
           // The small thumbnail is the one that the Stable keeps for use offline.
           <Photo
@@ -43,7 +52,7 @@ export function ColumnMedia({ horse, onDrop }: { horse: SavedHorse; onDrop: () =
             style={styles.fill}
           />
         )}
-        {photoUrls.length > 1 && (
+        {photoUrls.length > 1 && !cramped && (
           <Tag small tone="onPhoto" label={`${(step ?? 0) + 1}/${photoUrls.length}`} style={styles.count} />
         )}
       </Touchable>

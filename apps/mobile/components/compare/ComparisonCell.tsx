@@ -15,16 +15,18 @@ interface Props {
   row: ComparisonRow;
   cell: Cell;
   last: boolean;
+  /** One beneath another, each under its horse's name, where large text leaves a column too narrow for a word. */
+  stacked: boolean;
   /** Opens the note, or the whole of a loan's terms. */
   onOpen?: () => void;
 }
 
-export function ComparisonCell({ row: { label, kind, same, cells }, cell, last, onOpen }: Props) {
+export function ComparisonCell({ row: { label, kind, same, cells }, cell, last, stacked, onOpen }: Props) {
   const { entry, text, detail, good, blank } = cell;
   const quiet = (same && kind !== 'note') || blank;
   const spoken = `${label}: ${[entry.listing.name, text, detail].filter(Boolean).join(', ')}`;
   const words = (
-    <View style={kind === 'height' && styles.inline}>
+    <View style={(kind === 'height' || (stacked && !onOpen)) && styles.inline}>
       <Text
         variant={kind === 'price' ? 'subheading' : 'body'}
         weight={quiet || kind === 'note' ? 'regular' : kind === 'price' ? 'bold' : 'medium'}
@@ -52,8 +54,13 @@ export function ComparisonCell({ row: { label, kind, same, cells }, cell, last, 
   );
 
   return (
-    <View role="cell" accessible={!onOpen} aria-label={spoken} style={columns.column}>
-      {kind === 'height' && (
+    <View role="cell" accessible={!onOpen} aria-label={spoken} style={!stacked && columns.column}>
+      {stacked && (
+        <Text variant="micro" weight="regular" colour="muted" numberOfLines={1}>
+          {entry.listing.name}
+        </Text>
+      )}
+      {kind === 'height' && !stacked && (
         <View style={!last && styles.acrossGap}>
           <HeightDrawing
             hands={entry.listing.heightHands}
@@ -73,7 +80,7 @@ export function ComparisonCell({ row: { label, kind, same, cells }, cell, last, 
 }
 
 const styles = StyleSheet.create({
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   underlined: { textDecorationLine: 'underline' },
   opener: { minHeight: size.target },
   // So that the ground is one unbroken line.

@@ -4,6 +4,7 @@ import { NoteSheet } from '@/components/stable/NoteSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/metrics';
+import { useCramped } from '@/hooks/useCramped';
 import { themedStyles } from '@/hooks/useTheme';
 import type { SavedHorse } from '@/types/stable';
 import type { Cell, ComparisonRow } from '@/utils/comparison';
@@ -12,6 +13,7 @@ import { ComparisonCell } from './ComparisonCell';
 
 export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
   const styles = useStyles();
+  const stacked = useCramped();
   const [noteOn, setNoteOn] = useState<string>();
   const [termsOf, setTermsOf] = useState<SavedHorse>();
 
@@ -25,16 +27,17 @@ export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
       <View role="table" aria-label="The horses side by side">
         {rows.map((row) => (
           <View key={row.label} role="row" style={styles.row}>
-            <Text role="rowheader" variant="micro" colour="muted" style={styles.label}>
+            <Text role="rowheader" variant="micro" colour={stacked ? 'text' : 'muted'} style={styles.label}>
               {row.label}
             </Text>
-            <View style={columns.row}>
+            <View style={stacked ? styles.stack : columns.row}>
               {row.cells.map((cell, index) => (
                 <ComparisonCell
                   key={cell.entry.listingId}
                   row={row}
                   cell={cell}
                   last={index === row.cells.length - 1}
+                  stacked={stacked}
                   onOpen={openerFor(row, cell)}
                 />
               ))}
@@ -52,5 +55,6 @@ export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
 
 const useStyles = themedStyles((colours) => ({
   row: { gap: 2, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colours.rule },
+  stack: { gap: space.sm },
   label: { textTransform: 'uppercase', letterSpacing: 0.6 },
 }));

@@ -1,5 +1,5 @@
 import { COMPARE_SIZE } from '@horse-marketplace/domain/stableRules';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -21,9 +21,13 @@ import { StablePicker } from './StablePicker';
 
 const NAMES_BAND = [1];
 
-type Props = ReturnType<typeof useComparison> & { differencesOnly: boolean };
+type Props = ReturnType<typeof useComparison> & {
+  differencesOnly: boolean;
+  /** Stands above the photos. */
+  lead?: ReactNode;
+};
 
-export function ComparisonView({ entries, gone, drop, bringIn, differencesOnly }: Props) {
+export function ComparisonView({ entries, gone, drop, bringIn, differencesOnly, lead }: Props) {
   const { gutter } = useWidthClass();
   const { homeCounty } = useHomeCounty();
   const now = useServices().clock.now();
@@ -38,6 +42,7 @@ export function ComparisonView({ entries, gone, drop, bringIn, differencesOnly }
     <>
       <ScrollView stickyHeaderIndices={NAMES_BAND} contentContainerStyle={{ paddingHorizontal: gutter }}>
         <View style={styles.top}>
+          {lead}
           {gone.map((name) => (
             <Notice key={name} message={`${name} is no longer available.`} />
           ))}

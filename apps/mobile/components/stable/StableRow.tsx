@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { DiscButton } from '@/components/ui/DiscButton';
 import { radius, size, space } from '@/constants/metrics';
+import { useCramped } from '@/hooks/useCramped';
 import { useService } from '@/hooks/useServices';
 import { useTick } from '@/hooks/useTicks';
 import { createStable } from '@/services/stable/createStable';
@@ -27,13 +28,14 @@ function Tick({ entry: { listingId, listing } }: { entry: StableEntry }) {
 export const StableRow = memo(function StableRow({ entry, thumbnailSize, onNote, onPlay }: Props) {
   const { remove } = useService(createStable);
   const { listingId } = entry;
+  const cramped = useCramped();
   return (
-    <View role="group" aria-label={entry.listing.name} style={styles.row}>
+    <View role="group" aria-label={entry.listing.name} style={[styles.row, cramped && styles.stacked]}>
       <View style={styles.picture}>
         <View style={styles.tick}>{entry.available && <Tick entry={entry} />}</View>
         <RowThumbnail entry={entry} side={thumbnailSize} onPlay={() => onPlay(listingId)} />
       </View>
-      <View style={styles.words}>
+      <View style={cramped ? styles.beneath : styles.words}>
         {entry.available ? <AvailableFacts entry={entry} /> : <UnavailableFacts entry={entry} />}
         <RowActions entry={entry} onNote={() => onNote(listingId)} />
         {entry.available ? (
@@ -57,6 +59,8 @@ const styles = StyleSheet.create({
   picture: { flexDirection: 'row', alignSelf: 'flex-start' },
   tick: { width: size.target },
   fill: { flex: 1, borderRadius: radius.field },
+  stacked: { flexDirection: 'column', gap: space.sm, paddingVertical: space.lg },
   words: { flex: 1 },
+  beneath: { paddingLeft: space.md },
   corner: { position: 'absolute', top: -10, right: -10 },
 });
