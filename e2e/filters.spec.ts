@@ -50,6 +50,7 @@ test('ranges work by keyboard, pointer and typing, and closing discards them', a
   await minHeight.fill('15.5');
   await page.getByRole('button', { name: /^Apply/ }).click();
   await expect(page.getByText('The part after the point is inches')).toBeVisible();
+  await expect(page.getByText('Correct the height to apply these filters')).toBeInViewport();
   await expect(minHeight).toHaveValue('15.5');
   await expectAccessible(page);
 
@@ -74,6 +75,7 @@ test('on a wide screen each option shows what it would give, and applies at once
   await page.getByRole('searchbox', { name: 'Search county' }).fill('kent');
   await page.getByRole('checkbox', { name: /^Kent/ }).click();
   await expect(horseLink(page, 'Taller')).toBeHidden();
+  await expect(page.getByRole('form', { name: 'Filters' }).getByRole('button', { name: 'Remove Kent' })).toBeVisible();
   await page.getByRole('radio', { name: /^\+ 50 miles\s*2$/ }).click();
   await expect(horseLink(page, 'Taller')).toBeVisible();
 

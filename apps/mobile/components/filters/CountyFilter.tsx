@@ -1,7 +1,9 @@
 import { RADII } from '@horse-marketplace/domain/search/query';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceList } from '@/components/ui/ChoiceList';
+import { Text } from '@/components/ui/Text';
+import { size, space } from '@/constants/metrics';
 import type { FilterEdits } from '@/hooks/useFilterEdits';
 import { useHomeCounty } from '@/hooks/useHomeCounty';
 import { COUNTY_CHOICES } from '@/utils/choiceGroups';
@@ -12,17 +14,35 @@ const NEARBY_MILES = 50;
 export function CountyFilter({ edits: { search, facets, change } }: { edits: FilterEdits }) {
   const { homeCounty } = useHomeCounty();
   const { county = [], withinMiles = 0 } = search;
+  const choose = (chosen: typeof county) =>
+    change({ county: chosen, withinMiles: chosen.length ? search.withinMiles : undefined });
   return (
     <>
-      {homeCounty && county.length === 0 && (
-        <View style={chipStyles.row}>
+      {/* One line whatever it holds, so that the list beneath does not move as counties are ticked. */}
+      <View style={styles.line}>
+        {county.length > 0 ? (
+          <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chosen}>
+            {county.map((name) => (
+              <Chip
+                key={name}
+                removable
+                label={name}
+                onPress={() => choose(county.filter((other) => other !== name))}
+              />
+            ))}
+          </ScrollView>
+        ) : homeCounty ? (
           <Chip
             icon="location-outline"
             label={`Within ${NEARBY_MILES} miles of ${homeCounty}`}
             onPress={() => change({ county: [homeCounty], withinMiles: NEARBY_MILES })}
           />
-        </View>
-      )}
+        ) : (
+          <Text variant="small" colour="muted" style={styles.hint}>
+            Tick a county below, then choose how far from it you would travel.
+          </Text>
+        )}
+      </View>
       <View role="radiogroup" aria-label="Distance from the chosen counties" style={chipStyles.row}>
         {[0, ...RADII].map((miles) => (
           <Chip
@@ -41,8 +61,14 @@ export function CountyFilter({ edits: { search, facets, change } }: { edits: Fil
         choices={COUNTY_CHOICES}
         selected={county}
         counts={facets?.counties}
-        onChange={(chosen) => change({ county: chosen, withinMiles: chosen.length ? search.withinMiles : undefined })}
+        onChange={choose}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', minHeight: size.target },
+  chosen: { gap: space.sm },
+  hint: { flex: 1 },
+});
