@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { addFiles, fillInHorse, photoFile, publish } from './support/selling';
-import { expectAccessible, horseLink, openTab, signIn } from './support/steps';
+import { expectAccessible, horseLink, openTab, signIn, submitSignIn } from './support/steps';
 import { expect, test } from './support/test';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -149,4 +149,37 @@ test('real phone files are accepted', async ({ page }) => {
   await addFiles(page, files(/\.(mp4|mov)$/), 'Add videos');
   await expect(page.getByText('Video', { exact: true })).toHaveCount(3, { timeout: 120_000 });
   expect((await ownListings())[0]).toMatchObject({ photoCount: 9, videoCount: 3 });
+});
+
+test('a stalled upload can be retried, and typing outlasts a sign-in that ends', async ({ page }) => {
+  await page.clock.install();
+  await page.reload();
+  await field(page, 'Name').fill('Bramble');
+  await page.route('**/media', () => {}, { times: 1 });
+  const stalled = page.waitForRequest('**/media');
+  await addFiles(page, await photoFile());
+  await stalled;
+  await page.clock.fastForward('01:01');
+  await button(page, 'Retry photo 1').click();
+  await expect(page.getByText('Cover', { exact: true })).toBeVisible();
+
+  for (const path of ['**/listings/*', '**/auth/refresh']) {
+    await page.route(path, (route) => route.fulfill({ status: 401, json: {} }), { times: 1 });
+  }
+  await button(page, 'Save draft').click();
+  await submitSignIn(page, seller);
+  await expect(field(page, 'Name')).toHaveValue('Bramble');
+  await button(page, 'Back').click();
+  await expect(button(page, 'Keep editing')).toBeVisible();
+});
+
+test('dragging a photo to the front makes it the cover', async ({ page }) => {
+  await addFiles(page, [await photoFile('first.jpg', 'red'), await photoFile('second.jpg', 'blue')]);
+  await expect(page.getByText('Cover', { exact: true })).toBeVisible();
+  await expect(button(page, 'Publish')).toBeEnabled();
+  const [, second] = (await ownListings())[0].media;
+  const tiles = page.locator('div[draggable=true]');
+  await tiles.last().dragTo(tiles.first());
+  await button(page, 'Save draft').click();
+  await expect.poll(ownListings).toMatchObject([{ cover: { cardUrl: second.cardUrl } }]);
 });

@@ -19,6 +19,7 @@ import {
   type TypedListing,
 } from '@/utils/listingForm';
 import { useGo, useGoBack } from './useGo';
+import { useKeptTyping } from './useKeptTyping';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useServices } from './useServices';
 
@@ -54,6 +55,7 @@ export function useListingEditor(id: string, listing: OwnListing | undefined, on
     mode: 'onTouched',
     defaultValues: typedListingOf(listing ?? { county: services.session.store.getState().account?.county }),
   });
+  useKeptTyping(form);
 
   const unsent = useStore(tray.store, ({ items }) =>
     (['failed', 'sending'] as const).find((state) => items.some((item) => item.state === state)),
