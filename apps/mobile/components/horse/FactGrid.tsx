@@ -25,7 +25,7 @@ export function FactGrid({ horse, now }: { horse: ShownHorse; now: Date }) {
         ([icon, label, value]) =>
           value && (
             <View key={label} accessible style={styles.fact}>
-              <Icon name={icon} colour="muted" />
+              <Icon name={icon} size="sm" colour="muted" />
               <View style={styles.words}>
                 <Text variant="small" colour="muted">
                   {label}
@@ -40,7 +40,15 @@ export function FactGrid({ horse, now }: { horse: ShownHorse; now: Date }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: space.sm, flexGrow: 1, flexBasis: '45%' },
-  words: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0 },
+  // A fact too long for half of the row takes all of it, so that large text breaks no word.
+  fact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minWidth: '50%',
+    paddingRight: space.xs,
+    maxWidth: '100%',
+  },
+  words: { flexShrink: 1 },
 });

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   thumbnail: { width: space.vast, height: space.vast, borderRadius: radius.field },
   words: { flex: 1, gap: space.xs },
   headline: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },
 });
