@@ -102,8 +102,9 @@ test('at 200% text no price or title breaks across lines, and Account stays in r
   await page.reload();
   const linesOf = (text) =>
     text.evaluate((element) => Math.round(element.offsetHeight / parseFloat(getComputedStyle(element).lineHeight)));
-  await expect(page.getByText('£11,000', { exact: true })).toHaveCSS('font-size', '34px');
-  expect(await linesOf(page.getByText('£11,000', { exact: true }))).toBe(1);
+  const price = row(page, 'Price').getByText('£11,000');
+  await expect(price).toHaveCSS('font-size', '34px');
+  expect(await linesOf(price)).toBe(1);
   expect(await linesOf(page.getByRole('heading', { name: 'Compare' }))).toBe(1);
 
   await page.goto('/');
