@@ -1,8 +1,6 @@
 import { MEDIA_LIMITS } from '@horse-marketplace/domain/limits';
 import type { MediaKind } from '@horse-marketplace/domain/schemas/media';
 import { Platform, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Sortable from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -13,6 +11,7 @@ import { useWidthClass } from '@/hooks/useWidthClass';
 import type { MediaTray } from '@/services/uploads/createMediaTray';
 import { pickFiles } from '@/services/uploads/pickFiles';
 import { MediaTile } from './MediaTile';
+import { ReorderGrid } from './ReorderGrid';
 
 const { photo, video } = MEDIA_LIMITS;
 
@@ -41,15 +40,13 @@ export function MediaPanel({ tray }: { tray: MediaTray }) {
         The first photo is the cover. Locations are removed from every file.
       </Text>
       {items.length > 0 && (
-        <GestureHandlerRootView style={styles.grid}>
-          <Sortable.Grid
-            data={items}
-            columns={compact ? 3 : 4}
-            columnGap={space.sm}
-            renderItem={({ item }) => <MediaTile tray={tray} items={items} item={item} />}
-            onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && tray.move(key, toIndex)}
-          />
-        </GestureHandlerRootView>
+        <ReorderGrid
+          items={items}
+          columns={compact ? 3 : 4}
+          gap={space.sm}
+          renderItem={(item) => <MediaTile tray={tray} items={items} item={item} />}
+          onMove={tray.move}
+        />
       )}
       {problems.map((problem) => (
         <Notice key={problem} tone="error" message={problem} />
@@ -72,7 +69,6 @@ export function MediaPanel({ tray }: { tray: MediaTray }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { width: '100%' },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   source: { flexGrow: 1 },
 });
