@@ -13,6 +13,11 @@ const JOIN = / ?(?:-|\/|(?:up ?)?to|or|(and|&)) ?/iy;
 const UNFINISHED = new RegExp(String.raw`(^| )(?:${AT_MOST.replace('max(?:imum)?|', '')}|over|above|between)$`, 'i');
 /** "Jumps 90cm" is about fences. "Show jumping 148cm" is about a pony. */
 const FENCE = /(?:^| )(show[ -])?jump(?:s|ed|ing)? $/i;
+/** So is "1.20m showjumper": fences go up in fives, and the pony classes are 128, 138 and 148. */
+const FENCE_FIRST = /(?:\d{1,2}[05] ?cms?|1[.,]\d[05]? ?m) (?:show[ -]?)?jump/iy;
+/** "Pony for a 7 year old" gives the rider's age. */
+const RIDER = /(?:(?:pony|cob|suitable|safe) for(?: an?)?|for (?:my|our)|to suit(?: an?)?) $/i;
+const RIDERS_AGE = "That reads as the rider's age, so it is left out";
 const STARTS = /[\w\u00c0-\u024f]+(?:[.,']\d+)*|[£<>≤≥]/g;
 
 interface Bound {
@@ -116,8 +121,9 @@ export function liftBounds(typed: string): LiftedBounds {
 
   for (const { index: start } of text.matchAll(STARTS)) {
     const bound = start < taken ? undefined : boundAt(text, start);
-    if (!bound || isFence(text, start, bound)) continue;
-    const hint = addBound(bounds, bound);
+    if (!bound || isFence(text, start, bound) || matchAt(FENCE_FIRST, text, start)[0]) continue;
+    const ofRider = bound.measure === 'age' && RIDER.test(text.slice(Math.max(0, start - 20), start));
+    const hint = ofRider ? RIDERS_AGE : addBound(bounds, bound);
     if (hint) hints.add(hint);
     wording.push(text.slice(taken, start));
     remainder.push(text.slice(taken, hint ? bound.end : start));

@@ -196,3 +196,26 @@ test.each(['within 50 miles of Kent', '50 miles from kent,', 'under 50miles of K
 test('a distance from no county is explained', () => {
   expect(readKeywords('cob within 50 miles of me').hints).toEqual([expect.stringContaining('Measure from a county')]);
 });
+
+test.each([
+  ['no mares', ['gelding', 'stallion']],
+  ['not a mare', ['gelding', 'stallion']],
+  ['no mares or stallions', ['gelding']],
+  ['I want geldings only', ['gelding']],
+])('%s asks for %j', (typed, sexes) => {
+  expect(readKeywords(typed).terms).toMatchObject([{ sexes, words: [] }]);
+});
+
+test('a breed that is ruled out is not searched for, and other negations stay words', () => {
+  expect(readKeywords('no thoroughbreds')).toMatchObject({ terms: [], hints: [expect.stringContaining('ruled out')] });
+  expect(readKeywords('no vices').terms).toMatchObject([{ words: ['no'] }, { words: ['vices'] }]);
+});
+
+test("a fence's height and a rider's age are not taken for the horse's", () => {
+  expect(readKeywords('1.20m showjumper').bounds).toEqual({});
+  expect(readKeywords('90cm show jumper').bounds).toEqual({});
+  expect(readKeywords('148cm showjumper').bounds).toEqual({ heightMin: 14.2, heightMax: 14.2 });
+  expect(readKeywords('first pony for 7 year old').bounds).toEqual({});
+  expect(readKeywords('first pony for 7 year old').hints).toEqual([expect.stringContaining("rider's age")]);
+  expect(readKeywords('looking for a 7 year old').bounds).toEqual({ ageMin: 7, ageMax: 7 });
+});

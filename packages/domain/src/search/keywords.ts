@@ -1,3 +1,4 @@
+import { SEXES } from '../choices';
 import { countiesWithin } from '../counties';
 import { foldedWords } from '../text';
 import { liftBounds } from './bounds';
@@ -28,7 +29,9 @@ export interface Keywords {
 }
 
 const FILLER = new Set(
-  'a an the in near for on to of and or with sale buy wanted looking horse horses pony ponies loan loans'.split(' '),
+  'a an the in near for on to of and or with sale buy wanted looking horse horses pony ponies loan loans i want my our only please'.split(
+    ' ',
+  ),
 );
 
 const SPELLINGS = [
@@ -87,6 +90,28 @@ function readTerms(words: readonly string[]): Term[] {
   return placed.map(({ term }) => term);
 }
 
+const NEGATION = /^(?:no|not|without|except)$/;
+
+/** Takes out "no mares" and the like, which would otherwise ask for the very thing that is not wanted. */
+function liftNegations(words: readonly string[]) {
+  const kept: string[] = [];
+  const unwanted = emptyTerm();
+  for (let at = 0; at < words.length;) {
+    let end = at;
+    for (let lead = NEGATION; lead.test(words[end] ?? ''); lead = /^n?or$/) {
+      const start = end + (/^(?:an?|in)$/.test(words[end + 1] ?? '') ? 2 : 1);
+      const [phrase = ''] = phrasesAt(words, start);
+      const meaning = phraseBook().get(phrase);
+      if (!meaning) break;
+      widen(unwanted, meaning);
+      end = start + phrase.split(' ').length;
+    }
+    if (end === at) kept.push(words[end++] ?? '');
+    at = end;
+  }
+  return { kept, unwanted };
+}
+
 function marketOf(words: readonly string[]): Market | undefined {
   if (words.includes('loan') || words.includes('loans')) return 'loans';
   // Polo ponies are mostly over 14.2.
@@ -99,7 +124,13 @@ export function readKeywords(typed: string): Keywords {
   const { distance, rest } = liftDistance(typed);
   const { wording, ...lifted } = liftBounds(rest);
   const words = foldedWords(wording);
-  const terms = readTerms(words);
+  const { kept, unwanted } = liftNegations(words);
+  const terms = readTerms(kept);
+  if (unwanted.sexes.length)
+    terms.push({ ...emptyTerm(), sexes: SEXES.filter((sex) => !unwanted.sexes.includes(sex)) });
+  if (unwanted.breeds.length || unwanted.disciplines.length || unwanted.counties.length) {
+    lifted.hints.push('Only a sex can be ruled out. Choose the breeds, disciplines or counties you want in Filters');
+  }
   if (distance) terms.push({ ...emptyTerm(), counties: countiesWithin(distance.county, distance.withinMiles) });
   if (/\d ?miles\b/i.test(wording)) lifted.hints.push('Measure from a county, as in “within 50 miles of Kent”');
   return { ...lifted, distance, terms, market: marketOf(words) };
