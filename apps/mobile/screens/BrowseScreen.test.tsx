@@ -1,7 +1,7 @@
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createSeenHorses } from '@/services/search/browsingMemory';
+import { createRecentSearches, createSeenHorses } from '@/services/search/browsingMemory';
 import { resultsQuery } from '@/services/search/searchQueries';
 import { market } from '@/testing/market';
 import { createPhone, replyWith } from '@/testing/phone';
@@ -56,4 +56,15 @@ test('a horse opened by a link at launch joins those already seen', async () => 
   seen.add('linked');
   await until(seen.store, ({ restored }) => restored);
   expect(seen.store.getState().entries).toEqual(['linked', 'earlier']);
+});
+
+test('signing out forgets the horses seen and the recent searches', async () => {
+  const services = await createPhone().launchAs(await market.signUp());
+  const lists = [services.get(createSeenHorses), services.get(createRecentSearches)];
+  for (const list of lists) {
+    list.add('cob');
+    await until(list.store, ({ entries }) => entries.length === 1);
+  }
+  await services.session.signOut();
+  expect(lists.map(({ store }) => store.getState().entries)).toEqual([[], []]);
 });

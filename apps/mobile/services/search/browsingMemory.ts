@@ -31,7 +31,10 @@ function createLatestList(services: Services, name: string, kept: number, identi
     });
   }
 
-  return { store, add, clear: () => store.setState({ entries: [] }) };
+  const clear = () => store.setState({ entries: [] });
+  // The next person on this device is not to see what the last one looked at.
+  services.session.onSignOut(clear);
+  return { store, add, clear };
 }
 
 export const createSeenHorses = (services: Services) => createLatestList(services, 'seenHorses', SEEN_KEPT);
