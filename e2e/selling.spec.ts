@@ -114,7 +114,7 @@ test('Acceptance check 11: a paused listing leaves Browse and its share page', a
   market,
   anotherDevice,
 }) => {
-  const { id, shareUrl } = await market.publish(seller);
+  const { id, shareUrl, media } = await market.publish(seller, { photos: 2 });
   await page.goto('/');
   await expect(horseLink(page, 'Silver Fern')).toBeVisible();
   await openTab(page, 'My Listings');
@@ -134,6 +134,8 @@ test('Acceptance check 11: a paused listing leaves Browse and its share page', a
   await button(page, 'Resume Silver Fern').click();
   await page.getByRole('link', { name: 'Edit Silver Fern' }).click();
   await field(page, 'Price').fill('8.5k');
+  // A photo deleted on another device must not stop the save.
+  await market.call(seller, 'DELETE', `/media/${media[1].id}`);
   await button(page, 'Save changes').click();
   await expect(horseLink(page, 'Silver Fern')).toContainText(/Active.*£8,500/);
   await button(page, 'Delete Silver Fern').click();

@@ -74,7 +74,7 @@ export function useListingEditor(id: string, listing: OwnListing | undefined, on
       await ensure();
       await writes.change(id, {
         ...fields,
-        mediaOrder: tray.storedOrder(),
+        mediaOrder: await tray.storedOrder(),
         ...(publish && ready && { status: 'active' }),
       });
       form.reset(typed, { keepValues: true, keepSubmitCount: true, keepIsSubmitted: true });

@@ -135,7 +135,11 @@ export function createMediaTray(
       store.setState({ items: [...others.slice(0, to), ...moved, ...others.slice(to)], reordered: true });
     },
 
-    storedOrder: () => items().flatMap(({ id, state }) => (state === 'stored' ? id : [])),
+    /** Leaves out whatever another device has deleted meanwhile, which the server would refuse. */
+    async storedOrder() {
+      const { media = [] } = await services.api.get<{ media?: MediaItem[] }>(`/listings/${listingId}`);
+      return items().flatMap(({ id }) => (media.some((item) => item.id === id) ? id : []));
+    },
     orderSaved: () => store.setState({ reordered: false }),
   };
 }
