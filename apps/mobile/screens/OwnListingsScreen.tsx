@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { ScrollView } from 'react-native';
 import { PageHeading } from '@/components/layout/headings';
@@ -7,6 +6,7 @@ import { OwnListingRow } from '@/components/own-listings/OwnListingRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { NotLoaded } from '@/components/ui/NotLoaded';
+import { RowList } from '@/components/ui/RowList';
 import { space } from '@/constants/metrics';
 import { useAccountId } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
@@ -37,7 +37,7 @@ export function OwnListingsScreen() {
           />
         </ScrollView>
       ) : (
-        <FlashList
+        <RowList
           data={listings}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <OwnListingRow listing={item} />}

@@ -10,7 +10,7 @@ import { ListEnd } from './ListEnd';
 import { NoHorses } from './NoHorses';
 import { PullToRefresh } from './PullToRefresh';
 import { ResultsHeading } from './ResultsHeading';
-import { RowList, type RowListRef } from './RowList';
+import { RowList, type RowListRef } from '@/components/ui/RowList';
 import type { SearchProps } from './searchProps';
 
 /** In a narrower window, the filter column leaves three cards too little room for a name and a price. */

@@ -1,9 +1,9 @@
 import type { Seller } from '@horse-marketplace/domain/schemas/accounts';
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HorseTile } from '@/components/horse-card/HorseTile';
 import { NotLoaded } from '@/components/ui/NotLoaded';
+import { RowList } from '@/components/ui/RowList';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/metrics';
 import { useSearchResults } from '@/hooks/useSearchResults';
@@ -17,14 +17,17 @@ export function SellerHorses({ seller }: { seller: Seller }) {
   const { columns, compact, gutter } = useWidthClass();
   const { bottom } = useSafeAreaInsets();
   const { horses, summary, status, more, loadMore, retryMore, refresh } = useSearchResults({ sellerId: seller.id });
+  // A phone's list sizes its own cells.
+  const cellWidth = Platform.OS === 'web' && { width: `${100 / (columns + 1)}%` as const };
   const waiting = status === 'ready' ? more : status;
   return (
-    <FlashList
+    <RowList
       data={horses}
+      key={columns}
       numColumns={columns + 1}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <View style={styles.cell}>
+        <View style={[styles.cell, cellWidth]}>
           <HorseTile horse={item} compact={compact} />
         </View>
       )}

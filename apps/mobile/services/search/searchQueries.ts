@@ -8,7 +8,7 @@ import { takeHeadStart } from './headStart';
 
 type Pages = InfiniteData<SearchResults, string | null>;
 
-const EVERY_SEARCH = ['search'];
+export const EVERY_SEARCH = ['search'];
 const RESULTS = [...EVERY_SEARCH, 'results'];
 /** Refetching asks for every page held, one after another, so it is never done unasked to a longer list. */
 const SHORT_LIST_PAGES = 3;
