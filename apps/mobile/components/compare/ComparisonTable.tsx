@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { NoteSheet } from '@/components/stable/NoteSheet';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,9 +11,13 @@ import type { Cell, ComparisonRow } from '@/utils/comparison';
 import { columns } from './columns';
 import { ComparisonCell } from './ComparisonCell';
 
+const ROWS_ON_A_SCREEN = 6;
+
 export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
   const styles = useStyles();
   const stacked = useCramped();
+  // The rows below the fold follow the first paint.
+  const drawn = useDeferredValue(Infinity, ROWS_ON_A_SCREEN);
   const [noteOn, setNoteOn] = useState<string>();
   const [termsOf, setTermsOf] = useState<SavedHorse>();
 
@@ -25,7 +29,7 @@ export function ComparisonTable({ rows }: { rows: ComparisonRow[] }) {
   return (
     <>
       <View role="table" aria-label="The horses side by side">
-        {rows.map((row) => (
+        {rows.slice(0, drawn).map((row) => (
           <View key={row.label} role="row" style={styles.row}>
             <Text role="rowheader" variant="micro" colour={stacked ? 'text' : 'muted'} style={styles.label}>
               {row.label}
