@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest, onRequestAsyncHookHandler } from 'fastify';
 import { ApiError } from '../platform/apiError';
 import type { Context } from '../platform/context';
+import { prepared } from '../platform/database/prepared';
 import type { App } from '../platform/http/createApp';
 import { networkOf } from '../platform/http/networkOf';
 import type { LimitName } from '../platform/rateLimits';
@@ -22,14 +23,16 @@ declare module 'fastify' {
 
 const signInNeeded = () => new ApiError(401, 'sign_in_needed', 'Sign in to do that');
 
-async function isSignedIn(context: Context, { sessionId }: Caller) {
-  const found = await context.db
+const liveSessions = prepared('live_session', (db) =>
+  db
     .select({ id: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(isLive(context, sessionId));
-  return found.length > 0;
-}
+    .where(isLive(sql.placeholder('sessionId'), sql.placeholder('now'))),
+);
+
+const isSignedIn = async ({ db, clock }: Context, { sessionId }: Caller) =>
+  (await liveSessions(db, { sessionId, now: clock.now() })).length > 0;
 
 /** Asks the database each time, so that signing out ends access at once. Throws a 401. */
 export async function verifyAccessToken(context: Context, token: string): Promise<Caller> {

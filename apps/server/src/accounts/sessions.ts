@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, or, type Placeholder, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../platform/apiError';
 import { DAY, fromNow, MINUTE } from '../platform/clock';
@@ -19,8 +19,8 @@ export const signInEnded = () => new ApiError(401, 'signed_out', 'Your sign-in h
 export const endedSessions = ({ bus }: Context) => bus.channel<{ sessionId: string }>('endedSessions');
 
 /** For a query that joins `sessions` to `users`. */
-export const isLive = ({ clock }: Context, sessionId: string) =>
-  and(eq(sessions.id, sessionId), gt(sessions.expiresAt, clock.now()), inGoodStanding);
+export const isLive = (sessionId: string | Placeholder, now: Date | Placeholder) =>
+  and(eq(sessions.id, sessionId), gt(sessions.expiresAt, now), inGoodStanding);
 
 const signedIn = async (context: Context, user: User, session: Session, refreshToken: string) => ({
   accessToken: await signAccessToken(context, { userId: user.id, sessionId: session.id }),
@@ -70,7 +70,7 @@ export async function renewSession(context: Context, refreshToken: string) {
     .select()
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(isLive(context, id), justRotated));
+    .where(and(isLive(id, clock.now()), justRotated));
   if (found) return signedIn(context, found.users, found.sessions, next);
 
   // A replaced token that comes back late may have been copied, and either holder may be the thief.

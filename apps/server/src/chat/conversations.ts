@@ -8,13 +8,18 @@ import { listings } from '../listings/tables';
 import { conflict, notFound } from '../platform/apiError';
 import type { Context } from '../platform/context';
 import { conversations, messages } from './tables';
-import { byRole, closedReason, isParty, readConversations, toMessage } from './views';
+import { byRole, closedReason, conversationReader, isParty, toMessage, VIEWER } from './views';
 
 const noConversation = () => notFound('That conversation was not found');
 export const conversationClosed = (reason: ClosedReason) => conflict('conversation_closed', CLOSED_REASONS[reason]);
 
+const readById = conversationReader('conversation_by_id', () => eq(conversations.id, sql.placeholder('id')));
+const readAsBuyer = conversationReader('conversation_as_buyer', () =>
+  and(eq(conversations.listingId, sql.placeholder('listingId')), eq(conversations.buyerId, VIEWER)),
+);
+
 export async function readConversation(context: Context, userId: string, id: string) {
-  const [found] = await readConversations(context, userId, eq(conversations.id, id));
+  const [found] = await readById(context, userId, { id });
   if (!found) throw noConversation();
   return found;
 }
@@ -22,8 +27,7 @@ export async function readConversation(context: Context, userId: string, id: str
 /** The buyer's one conversation about a horse, which is started if need be. */
 export async function openConversation(context: Context, buyerId: string, listingId: string) {
   const { db, clock, limits } = context;
-  const ofThisBuyer = and(eq(conversations.listingId, listingId), eq(conversations.buyerId, buyerId));
-  const find = async () => (await readConversations(context, buyerId, ofThisBuyer))[0];
+  const find = async () => (await readAsBuyer(context, buyerId, { listingId }))[0];
   const existing = await find();
   if (existing) return existing;
 

@@ -8,6 +8,8 @@ import { personColumns, toPerson } from '../accounts/views';
 import { listings } from '../listings/tables';
 import { coverOf } from '../listings/views';
 import type { Context } from '../platform/context';
+import type { Queryable } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
 import type { Settings } from '../platform/settings';
 import { blocks, conversations, messages, type MessageRow } from './tables';
 
@@ -39,15 +41,13 @@ export const toPartner = (settings: Settings, user: Pick<User, keyof typeof part
 
 export const toMessage = (row: MessageRow): Message => ({ ...row, sentAt: row.sentAt.toISOString() });
 
-/** The conversations that match and that `userId` is a party to, as that person sees them, latest first. */
-export async function readConversations(
-  { db, settings }: Context,
-  userId: string,
-  which: SQL | undefined,
-): Promise<Conversation[]> {
+/** The placeholder for the person who asks, in a query given to `conversationReader`. */
+export const VIEWER = sql.placeholder('userId');
+
+function selectConversations(db: Queryable, which: SQL | undefined) {
   const latest = alias(messages, 'latest');
-  const readSeq = byRole<number>(userId, conversations.buyerReadSeq, conversations.sellerReadSeq);
-  const rows = await db
+  const readSeq = byRole<number>(VIEWER, conversations.buyerReadSeq, conversations.sellerReadSeq);
+  return db
     .select({
       id: conversations.id,
       listingId: conversations.listingId,
@@ -66,25 +66,29 @@ export async function readConversations(
         messages,
         and(eq(messages.conversationId, conversations.id), gt(messages.seq, readSeq), eq(messages.senderId, users.id)),
       ),
-      closed: closedReason(userId),
+      closed: closedReason(VIEWER),
     })
     .from(conversations)
     .innerJoin(listings, eq(listings.id, conversations.listingId))
-    .innerJoin(users, isOtherParty(userId))
+    .innerJoin(users, isOtherParty(VIEWER))
     .leftJoin(latest, and(eq(latest.conversationId, conversations.id), eq(latest.seq, conversations.lastSeq)))
-    .where(and(isParty(userId), which))
+    .where(and(isParty(VIEWER), which))
     .orderBy(sql`${conversations.lastMessageAt} desc, ${conversations.id} desc`);
+}
 
-  return rows.map(({ listing, partner, latest, ...facts }) => {
-    const lastMessage = latest && toMessage(latest);
-    return {
-      ...facts,
-      horse: { name: listing.name!, cover: coverOf(settings, listing), available: listing.status === 'active' },
-      person: toPartner(settings, partner),
-      lastMessage,
-      lastMessageAt: lastMessage?.sentAt ?? null,
-      buyerUnread: facts.buyerId === userId ? facts.unread : null,
-      sellerUnread: facts.sellerId === userId ? facts.unread : null,
-    };
-  });
+/** A reader of the conversations that match and that `userId` is a party to, as that person sees them, latest first. */
+export function conversationReader(name: string, which: (db: Queryable) => SQL | undefined) {
+  const readRows = prepared(name, (db) => selectConversations(db, which(db)));
+  return async ({ db, settings }: Context, userId: string, values?: object): Promise<Conversation[]> =>
+    (await readRows(db, { ...values, userId })).map(({ listing, partner, latest, ...facts }) => {
+      const lastMessage = latest && toMessage(latest);
+      return Object.assign(facts, {
+        horse: { name: listing.name!, cover: coverOf(settings, listing), available: listing.status === 'active' },
+        person: toPartner(settings, partner),
+        lastMessage,
+        lastMessageAt: lastMessage?.sentAt ?? null,
+        buyerUnread: facts.buyerId === userId ? facts.unread : null,
+        sellerUnread: facts.sellerId === userId ? facts.unread : null,
+      });
+    });
 }

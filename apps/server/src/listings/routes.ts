@@ -12,14 +12,14 @@ import type { Feature } from '../platform/context';
 import { changeListing, createDraft } from './editing';
 import { removeListings } from './removal';
 import { readSellerList } from './sellerList';
-import { readListingAs, readOwnListings } from './views';
+import { readListingAs, readOwnListing } from './views';
 import { noSuchListing, ownedListing } from './writing';
 
 const tags = ['Listings'];
 const config = { signIn: 'required' } as const;
 
 export const listingsRoutes: Feature = async (app, { context }) => {
-  const readOwn = async (id: string) => (await readOwnListings(context, context.db, [id]))[0]!;
+  const readOwn = async (id: string) => (await readOwnListing(context, id))!;
 
   async function removeOwn(id: string, sellerId: string) {
     await ownedListing(context.db, id, sellerId);

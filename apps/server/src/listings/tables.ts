@@ -2,8 +2,9 @@ import type { BreedId } from '@horse-marketplace/domain/breeds';
 import type { Discipline, ListingType, Sex, Trait } from '@horse-marketplace/domain/choices';
 import type { CountyName } from '@horse-marketplace/domain/counties';
 import type { ListingStatus } from '@horse-marketplace/domain/listingRules';
-import { bigint, boolean, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
+import type { ShownMedia } from '../media/shownMedia';
 import { moment } from '../platform/database/columns';
 
 /** A removed listing keeps its row, so that search indexes, Stables and conversations learn of its removal. */
@@ -31,11 +32,14 @@ export const listings = pgTable(
     publicSlug: text().unique(),
     reducedByPence: integer(),
     reducedAt: moment(),
-    // Copied from the listing's media on each change to it, so that a page of cards needs no join.
+    // Copied from the listing's media on each change to it, so that neither cards nor a Stable need a join.
     coverKey: text(),
     coverThumbhash: text(),
     photoCount: smallint().notNull().default(0),
     videoCount: smallint().notNull().default(0),
+    /** In order, with spaces between: a full Stable's 2,000 are read far faster so than as arrays. */
+    photoKeys: text().notNull().default(''),
+    videos: jsonb().$type<ShownMedia[]>().notNull().default([]),
     /** The value of `listingCounter` at the last write. */
     version: bigint({ mode: 'number' }).notNull(),
     createdAt: moment().notNull(),

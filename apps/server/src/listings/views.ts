@@ -7,12 +7,13 @@ import type {
   UnavailableListing,
 } from '@horse-marketplace/domain/schemas/listings';
 import type { Cover } from '@horse-marketplace/domain/schemas/media';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { sellerSummaryColumns, toSellerSummary } from '../accounts/views';
-import { readMedia, toCover, toMediaItem } from '../media/views';
+import { galleryColumn, toCover, toMediaItem } from '../media/views';
 import type { Context } from '../platform/context';
 import type { Queryable } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
 import type { Settings } from '../platform/settings';
 import { currentReduction } from './reductions';
 import { listings, type ListingRow } from './tables';
@@ -66,38 +67,40 @@ const cardFacts = (settings: Settings, row: CardRow, now: Date) => ({
 /** For an active listing only: the rules for publishing are what guarantee each fact. */
 export const toHorseCard = (settings: Settings, row: CardRow, now: Date) => cardFacts(settings, row, now) as HorseCard;
 
-/** Listings as their sellers see them, in the order asked for, in two queries. */
-export async function readOwnListings(context: Context, db: Queryable, ids: string[]): Promise<OwnListing[]> {
-  if (ids.length === 0) return [];
-  const { settings } = context;
-  const now = context.clock.now();
-  const rows = await db
-    .select({ row: listings, seller: sellerSummaryColumns })
+/** The start of a query for whole listings, whose rows `toOwnListing` takes. */
+export const selectWholeListings = (db: Queryable) =>
+  db
+    .select({ row: listings, seller: sellerSummaryColumns, gallery: galleryColumn })
     .from(listings)
-    .innerJoin(users, eq(users.id, listings.sellerId))
-    .where(inArray(listings.id, ids));
+    .innerJoin(users, eq(users.id, listings.sellerId));
 
-  const byId = new Map<string, OwnListing>();
-  for (const { row, seller } of rows) {
-    byId.set(row.id, {
-      ...cardFacts(settings, row, now),
-      view: 'own',
-      status: row.status,
-      disciplines: row.disciplines,
-      traits: row.traits,
-      colour: row.colour,
-      loanTerms: row.loanTerms,
-      description: row.description,
-      media: [],
-      seller: toSellerSummary(settings, seller),
-      publicSlug: row.publicSlug,
-      shareUrl: row.publicSlug && shareUrlOf(settings, row.publicSlug),
-      createdAt: row.createdAt.toISOString(),
-      updatedAt: row.updatedAt.toISOString(),
-    });
-  }
-  for (const item of await readMedia(db, ids)) byId.get(item.listingId)?.media.push(toMediaItem(settings, item));
-  return ids.flatMap((id) => byId.get(id) ?? []);
+type WholeListing = Awaited<ReturnType<typeof selectWholeListings>>[number];
+
+export const toOwnListing = ({ settings, clock }: Context, { row, seller, gallery }: WholeListing): OwnListing =>
+  Object.assign(cardFacts(settings, row, clock.now()), {
+    view: 'own' as const,
+    status: row.status,
+    disciplines: row.disciplines,
+    traits: row.traits,
+    colour: row.colour,
+    loanTerms: row.loanTerms,
+    description: row.description,
+    media: (gallery ?? []).map((item) => toMediaItem(settings, item)),
+    seller: toSellerSummary(settings, seller),
+    publicSlug: row.publicSlug,
+    shareUrl: row.publicSlug && shareUrlOf(settings, row.publicSlug),
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+  });
+
+const listingById = prepared('listing_by_id', (db) =>
+  selectWholeListings(db).where(eq(listings.id, sql.placeholder('id'))),
+);
+
+/** A listing in any state, as its seller sees it. */
+export async function readOwnListing(context: Context, id: string): Promise<OwnListing | undefined> {
+  const [found] = await listingById(context.db, { id });
+  return found && toOwnListing(context, found);
 }
 
 function forOthers(listing: OwnListing): PublicListing | UnavailableListing | undefined {
@@ -109,7 +112,7 @@ function forOthers(listing: OwnListing): PublicListing | UnavailableListing | un
 }
 
 export async function readListingAs(context: Context, id: string, viewerId?: string): Promise<ListingView | undefined> {
-  const [listing] = await readOwnListings(context, context.db, [id]);
+  const listing = await readOwnListing(context, id);
   if (!listing || (listing.sellerId === viewerId && listing.status !== 'removed')) return listing;
   return forOthers(listing);
 }

@@ -7,22 +7,28 @@ import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/database/database';
 import { deleteFiles, markFilesDue } from './dueFiles';
 import { fileNamesOf } from './fileNames';
-import { media, type MediaRow } from './tables';
+import type { ShownMedia } from './shownMedia';
+import { media } from './tables';
 import { readMedia } from './views';
 
 /** What a listing's own row holds of its media. The cover is the first photo, even behind a video. */
-export function mediaSummary(items: MediaRow[]) {
+export function mediaSummary(items: ShownMedia[]) {
   const photos = items.filter(({ kind }) => kind === 'photo');
+  const videos = items.filter(({ kind }) => kind === 'video');
   return {
     coverKey: photos[0]?.key ?? null,
     coverThumbhash: photos[0]?.thumbhash ?? null,
     photoCount: photos.length,
-    videoCount: items.length - photos.length,
+    videoCount: videos.length,
+    photoKeys: photos.map(({ key }) => key).join(' '),
+    videos: videos.map(({ id, kind, key, thumbhash, videoFile, position, width, height, durationSec }) => {
+      return { id, kind, key, thumbhash, videoFile, position, width, height, durationSec };
+    }),
   };
 }
 
 export async function refreshMediaSummary({ tx, stamp }: ListingWrite, listingId: string) {
-  const summary = mediaSummary(await readMedia(tx, [listingId]));
+  const summary = mediaSummary(await readMedia(tx, listingId));
   await tx
     .update(listings)
     .set({ ...summary, ...stamp })
@@ -31,7 +37,7 @@ export async function refreshMediaSummary({ tx, stamp }: ListingWrite, listingId
 
 /** An item that `order` leaves out, such as an upload that has just finished, follows those that it names. */
 export async function reorderMedia(tx: Transaction, listingId: string, order: string[]) {
-  const unplaced = new Map((await readMedia(tx, [listingId])).map((item) => [item.id, item]));
+  const unplaced = new Map((await readMedia(tx, listingId)).map((item) => [item.id, item]));
   const named = order.map((id) => {
     const item = unplaced.get(id);
     if (!item) throw invalid({ mediaOrder: "The order must name this listing's photos and videos, once each" });
@@ -42,7 +48,7 @@ export async function reorderMedia(tx: Transaction, listingId: string, order: st
   for (const [position, item] of items.entries()) {
     if (item.position !== position) await tx.update(media).set({ position }).where(eq(media.id, item.id));
   }
-  return mediaSummary(items);
+  return mediaSummary(items.map((item, position) => ({ ...item, position })));
 }
 
 export async function removeMedia(context: Context, id: string, sellerId: string) {

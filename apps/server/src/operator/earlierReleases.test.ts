@@ -33,7 +33,9 @@ describe.for(readdirSync(FIXTURES))('what release %s stored', (release) => {
       { name: 'Pickle', type: 'loan', heightHands: 12.2 },
       { name: 'Silver Fern', pricePence: 800_000 },
     ]);
-    expect(await items('/favourites')).toMatchObject([{ note: 'Ring on Friday 🐴', listingId: horses[1].id }]);
+    const { media } = (await app.inject({ url: `/listings/${horses[1].id}` })).json();
+    const listing = { photoUrls: media.map(({ url }) => url), videos: [] };
+    expect(await items('/favourites')).toMatchObject([{ note: 'Ring on Friday 🐴', listingId: horses[1].id, listing }]);
     expect(await items('/me/searches')).toMatchObject([{ search: { breeds: ['connemara'] } }]);
     const messages = await items(`/conversations/${recorded.conversationId}/messages`);
     expect(messages).toMatchObject([{ seq: 1, body: 'Is she still for sale?' }]);

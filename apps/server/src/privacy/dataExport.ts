@@ -6,7 +6,7 @@ import type { Caller } from '../accounts/tokens';
 import { readAccount } from '../accounts/views';
 import { readBlocked } from '../chat/blocks';
 import { conversations, messages } from '../chat/tables';
-import { isParty, readConversations, toMessage } from '../chat/views';
+import { isParty, conversationReader, toMessage } from '../chat/views';
 import { readSellerList } from '../listings/sellerList';
 import { readOwnReports } from '../moderation/reporting';
 import type { Context } from '../platform/context';
@@ -24,9 +24,11 @@ async function allListings(context: Context, sellerId: string) {
   return listings;
 }
 
+// An empty one would tell a seller of a buyer who never wrote.
+const readStarted = conversationReader('started_conversations', () => gt(conversations.lastSeq, 0));
+
 async function allConversations(context: Context, userId: string) {
-  // An empty one would tell a seller of a buyer who never wrote.
-  const started = await readConversations(context, userId, gt(conversations.lastSeq, 0));
+  const started = await readStarted(context, userId);
   const rows = await context.db
     .select(getTableColumns(messages))
     .from(messages)

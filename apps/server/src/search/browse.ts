@@ -53,23 +53,22 @@ export async function browse(context: Context, keeper: IndexKeeper, request: Sea
   };
 }
 
-/** How many horses a search finds, and how many of those were first published after `since`. */
-export async function countMatches(context: Context, keeper: IndexKeeper, search: Search, since: Date) {
+/** For each search, how many horses it finds, and how many of those were first published after its `since`. */
+export async function countMatches(context: Context, keeper: IndexKeeper, asked: { search: Search; since: Date }[]) {
   const now = context.clock.now();
-  const recent = (condition: Condition): Condition => ({
-    kind: 'all',
-    of: [condition, { kind: 'between', field: 'publishedAt', min: since.getTime() + 1 }],
-  });
-
-  const counts = await keeper.use((index) => {
-    const condition = conditionOf(corrected(index, search).search, now);
-    return { total: index.count(condition), newCount: index.count(recent(condition)) };
-  });
+  const counts = await keeper.use((index) =>
+    asked.map(({ search, since }) => index.countSince(conditionOf(corrected(index, search).search, now), since)),
+  );
   if (counts) return counts;
 
-  const condition = conditionOf(search, now);
-  return {
-    total: await countInDatabase(context.db, condition),
-    newCount: await countInDatabase(context.db, recent(condition)),
-  };
+  const slowCounts = [];
+  for (const { search, since } of asked) {
+    const condition = conditionOf(search, now);
+    const recent: Condition = { kind: 'between', field: 'publishedAt', min: since.getTime() + 1 };
+    slowCounts.push({
+      total: await countInDatabase(context.db, condition),
+      newCount: await countInDatabase(context.db, { kind: 'all', of: [condition, recent] }),
+    });
+  }
+  return slowCounts;
 }

@@ -31,11 +31,8 @@ export const searchRoutes: Feature = async (app, { context }) => {
     '/me/searches',
     { config, schema: { tags, summary: 'Your saved searches, newest first', response: { 200: savedSearchList } } },
     async (request) => {
-      const items = [];
-      for (const row of await readSavedSearches(context.db, callerOf(request).userId)) {
-        items.push(await withCounts(context, keeper, row));
-      }
-      return { items };
+      const rows = await readSavedSearches(context.db, callerOf(request).userId);
+      return { items: await withCounts(context, keeper, rows) };
     },
   );
 
@@ -44,7 +41,7 @@ export const searchRoutes: Feature = async (app, { context }) => {
     { config, schema: { tags, summary: 'Save a search', body: newSavedSearch, response: { 201: savedSearch } } },
     async (request, reply) => {
       const row = await saveSearch(context, callerOf(request).userId, request.body.search);
-      return reply.code(201).send(await withCounts(context, keeper, row));
+      return reply.code(201).send((await withCounts(context, keeper, [row]))[0]!);
     },
   );
 

@@ -29,7 +29,9 @@ test('a saved search counts the horses that are new since it was last opened', a
 
   const neverBuilt = new IndexKeeper(server.context);
   await neverBuilt.close();
-  expect(await countMatches(server.context, neverBuilt, search, savedAt)).toEqual({ newCount: 1, total: 2 });
+  expect(await countMatches(server.context, neverBuilt, [{ search, since: savedAt }])).toEqual([
+    { newCount: 1, total: 2 },
+  ]);
 
   expect((await server.request('POST', `/me/searches/${saved.id}/opened`, { as: buyer })).statusCode).toBe(204);
   expect(await list(buyer)).toMatchObject([{ newCount: 0, total: 2 }]);

@@ -20,11 +20,16 @@ export const readSavedSearches = (db: Queryable, userId: string): Promise<SavedR
     .where(eq(savedSearches.userId, userId))
     .orderBy(desc(savedSearches.createdAt), savedSearches.id);
 
-export async function withCounts(context: Context, keeper: IndexKeeper, row: SavedRow): Promise<SavedSearch> {
+export async function withCounts(context: Context, keeper: IndexKeeper, rows: SavedRow[]): Promise<SavedSearch[]> {
   // Read again, in case a breed or county has since left the lists.
-  const search = searchFromParams(row.search);
-  const counts = await countMatches(context, keeper, search, row.openedAt);
-  return { id: row.id, search, ...counts, createdAt: row.createdAt.toISOString() };
+  const asked = rows.map((row) => ({ search: searchFromParams(row.search), since: row.openedAt }));
+  const counts = await countMatches(context, keeper, asked);
+  return rows.map(({ id, createdAt }, at) => ({
+    id,
+    search: asked[at]!.search,
+    ...counts[at]!,
+    createdAt: createdAt.toISOString(),
+  }));
 }
 
 const identityOf = (search: Search) => searchToQuery({ ...search, q: search.q?.toLowerCase().replace(/\s+/g, ' ') });

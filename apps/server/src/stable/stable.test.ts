@@ -80,7 +80,7 @@ describe.each(engines)('The Stable on %s', (engine) => {
       loanTerms: 'Full loan for a year, to stay local.',
       shareUrl,
       photoUrls: [second.url, media[0].url],
-      videos: [{ url: video.url, durationSec: video.durationSec }],
+      videos: [{ url: video.url, durationSec: video.durationSec, position: 0 }],
     });
     expect(saved.listing.seller).toEqual({ id: seller.id, displayName: 'Oak Yard', avatarUrl: null, county: null });
   });

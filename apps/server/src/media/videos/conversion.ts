@@ -6,10 +6,12 @@ import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
+import { writeListings } from '../../listings/writing';
 import { DAY, fromNow, MINUTE } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { markFilesDue, storeFiles } from '../dueFiles';
 import { fileName } from '../fileNames';
+import { refreshMediaSummary } from '../gallery';
 import { withScratchFolder } from '../scratch';
 import { media, type MediaRow } from '../tables';
 
@@ -52,13 +54,15 @@ async function convert(context: Context, { id, key, videoFile }: MediaRow, folde
 
   const growth = (await stat(target)).size - (await stat(source)).size;
   await storeFiles(context, { [fileName(key, 'converted')]: { path: target } }, (keep) =>
-    context.db.transaction(async (tx) => {
+    writeListings(context, async (write) => {
+      const { tx } = write;
       const [stillThere] = await tx
         .update(media)
         .set({ videoFile: 'converted', awaitsConversion: false, bytes: sql`${media.bytes} + ${growth}` })
         .where(and(eq(media.id, id), eq(media.key, key)))
-        .returning({ id: media.id });
+        .returning({ listingId: media.listingId });
       if (!stillThere) return;
+      await refreshMediaSummary(write, stillThere.listingId);
       await keep(tx);
       await markFilesDue(tx, [first], fromNow(context.clock, KEEP_REPLACED_MS));
     }),

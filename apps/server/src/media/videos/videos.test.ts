@@ -1,7 +1,10 @@
+import { eq, sql } from 'drizzle-orm';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { execFile, spawnSync } from 'node:child_process';
 import { promisify } from 'node:util';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it, vi } from 'vitest';
+import { listings } from '../../listings/tables';
+import { readSchemas } from '../../operator/backup/schema';
 import { DAY } from '../../platform/clock';
 import { addPhoto, draftHorse, formOf, upload } from '../../testing/horses';
 import { addressesOf, bytesAt, colourAt, colourDistance, download, everythingStored } from '../../testing/storedMedia';
@@ -42,6 +45,7 @@ afterEach(() => vi.unstubAllEnvs());
 afterAll(() => server.close());
 
 const send = (file) => upload(server, seller, { listingId, kind: 'video' }, file);
+const storedRow = async () => (await server.context.db.select().from(listings).where(eq(listings.id, listingId)))[0];
 const listing = async () => (await server.request('GET', `/listings/${listingId}`, { as: seller })).json();
 const hasLocation = (bytes) => bytes.includes(LOCATION);
 
@@ -116,12 +120,26 @@ it('serves a WebM as it is, without its location, where there is no system ffmpe
   expect((await describeVideo(served.rawPayload)).codecs).toEqual(['vp8', 'vorbis']);
 });
 
+it('gives a listing from release 0.1.0 the same copy of its media that an upload does', async () => {
+  await addPhoto(server, seller, listingId);
+  await send(clips['upright.mp4']);
+  await addPhoto(server, seller, listingId);
+  const uploaded = await storedRow();
+  expect([uploaded.photoKeys.split(' ').length, uploaded.videos.length]).toEqual([2, 1]);
+
+  await server.context.db.update(listings).set({ photoKeys: '', videos: [] });
+  await server.context.db.execute(sql.raw(readSchemas()[1].statements.at(-1)));
+  expect(await storedRow()).toEqual(uploaded);
+});
+
 const hasEncoder = spawnSync('ffmpeg', ['-encoders']).stdout?.includes('libx264');
 it.runIf(hasEncoder)('converts a WebM to H.264 with a system ffmpeg, and keeps the old address for a day', async () => {
   const first = (await send(clips['clip.webm'])).json();
   await server.context.sweeps.run('videoConversion');
   const [converted] = (await listing()).media;
   expect((await describeVideo(await bytesAt(server, converted.url))).codecs).toEqual(['avc', 'aac']);
+  // A Stable plays from the listing's own copy of its videos.
+  expect((await storedRow()).videos).toMatchObject([{ id: first.id, videoFile: 'converted' }]);
 
   const statusesAfterSweep = async () => {
     await server.context.sweeps.run('dueFiles');

@@ -51,8 +51,8 @@ export async function createApp({ settings, log }: Context) {
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
-    // Handing a page of results to the thread pool costs more than compressing it.
-    syncThreshold: 128 * 1024,
+    // Handing even a full Stable to the thread pool costs more than compressing it.
+    syncThreshold: 512 * 1024,
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });

@@ -2,12 +2,17 @@ import { and, gt, gte, or } from 'drizzle-orm';
 import { listingCounter, listings } from '../../listings/tables';
 import { cardColumns } from '../../listings/views';
 import type { Context } from '../../platform/context';
+import { prepared } from '../../platform/database/prepared';
 import { ListingIndex } from './listingIndex';
 
 const BATCH_SIZE = 500;
 const RETRY_AFTER_MS = 10_000;
 /** Dead rows are reclaimed by building afresh, once they pass this many and a quarter of the live ones. */
 const DEAD_ROWS_ALLOWED = 200;
+
+const counterRows = prepared('listing_counter', (db) =>
+  db.select({ version: listingCounter.version }).from(listingCounter),
+);
 
 /** Keeps one process's index in step with the database, and replaces it when it fails or fills with dead rows. */
 export class IndexKeeper {
@@ -16,14 +21,8 @@ export class IndexKeeper {
   private catchingUp: Promise<void> | undefined;
   private nextBuildAt = 0;
   private closed = false;
-  private readonly counter;
 
-  constructor(private readonly context: Pick<Context, 'db' | 'clock' | 'log'>) {
-    this.counter = context.db
-      .select({ version: listingCounter.version })
-      .from(listingCounter)
-      .prepare('listing_counter');
-  }
+  constructor(private readonly context: Pick<Context, 'db' | 'clock' | 'log'>) {}
 
   /** Runs `read` on an index that holds every write committed so far. Gives nothing if there is no such index. */
   async use<Result>(read: (index: ListingIndex) => Result): Promise<Result | undefined> {
@@ -70,7 +69,7 @@ export class IndexKeeper {
   }
 
   private async readCounter(): Promise<number> {
-    const [row] = await this.counter.execute();
+    const [row] = await counterRows(this.context.db);
     return row?.version ?? 0;
   }
 

@@ -113,6 +113,15 @@ export class ListingIndex {
     return this.workspace.during(() => countRows(this.liveIn([]), this.matching(condition)));
   }
 
+  /** How many listings meet a condition, and how many of those were first published after `since`. */
+  countSince(condition: Condition, since: Date) {
+    const rows = this.workspace.during(() => this.workspace.list(this.liveIn([this.matching(condition)])));
+    const [{ values }, time] = [this.columns.publishedAt, since.getTime()];
+    let newCount = 0;
+    for (let at = 0; at < rows.length; at++) newCount += +(values[rows[at]!]! > time);
+    return { total: rows.length, newCount };
+  }
+
   /** The rows, live or dead, that meet a condition. The set may be the index's own, so it must not be changed. */
   matching(condition: Condition): Bits {
     const { workspace } = this;
