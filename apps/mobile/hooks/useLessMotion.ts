@@ -1,12 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
-import { create } from 'zustand';
+import { createContext, use } from 'react';
 
-const useSetting = create<{ reduced: boolean }>((set) => {
-  const update = (reduced: boolean) => set({ reduced });
-  void AccessibilityInfo.isReduceMotionEnabled().then(update);
-  AccessibilityInfo.addEventListener('reduceMotionChanged', update);
-  return { reduced: false };
-});
+export const LessMotionContext = createContext(false);
 
 /** Whether the system asks for reduced motion. */
-export const useLessMotion = () => useSetting((setting) => setting.reduced);
+export const useLessMotion = () => use(LessMotionContext);

@@ -1,7 +1,10 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { SCHEMES, type Colours } from '@/constants/colours';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+export const SchemeContext = createContext<keyof typeof SCHEMES>('light');
+
+export const useScheme = () => use(SchemeContext);
 
 export const useColours = (): Colours => SCHEMES[useScheme()];
 

@@ -2,6 +2,7 @@ import { PHOTO_NEEDED } from '@horse-marketplace/domain/listingRules';
 import type { OwnListing } from '@horse-marketplace/domain/schemas/listings';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { FormFooter } from '@/components/ui/FormFooter';
 import { FormScroll } from '@/components/ui/FormScroll';
@@ -34,7 +35,9 @@ export function EditorForm({ id, listing, onCreated }: Props) {
       <FormScroll>
         <MediaPanel tray={tray} />
         <OfferPanel form={form} />
-        <HorsePanels form={form} />
+        <BelowFold>
+          <HorsePanels form={form} />
+        </BelowFold>
       </FormScroll>
       <FormFooter>
         {holdUp ? (

@@ -1,16 +1,11 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image } from 'expo-image';
 import { motion } from '@/constants/metrics';
 import { useLessMotion } from '@/hooks/useLessMotion';
 import { useColours } from '@/hooks/useTheme';
+import type { PhotoProps } from './photoProps';
 
-interface Props extends Omit<ImageProps, 'source' | 'placeholder'> {
-  /** Without one, the photo is a plain block. */
-  uri: string | null | undefined;
-  thumbhash?: string | null;
-}
-
-/** Fades in over its blurred preview. Give `alt` unless the words beside it already say what it shows. */
-export function Photo({ uri, thumbhash, alt = '', style, ...rest }: Props) {
+/** Fades in over its blurred preview. */
+export function Photo({ uri, thumbhash, alt = '', style, ...rest }: PhotoProps) {
   const { block } = useColours();
   const still = useLessMotion();
   return (
