@@ -55,6 +55,7 @@ const QUERIES = [
   '14-16hh',
   'over 6yo',
   'eventer',
+  'good in traffic',
   'welsh s',
   'pony',
 ];

@@ -60,6 +60,7 @@ export const termCondition = (term: Term): Condition => ({
     ...is('sex', term.sexes),
     ...is('county', term.counties),
     ...has('disciplines', term.disciplines),
+    ...has('traits', term.traits),
     ...term.names.map((text): Condition => ({ kind: 'namePhrase', text })),
     ...term.words.filter((word) => word !== term.prefix).map((text): Condition => ({ kind: 'word', text })),
     ...(term.prefix ? [{ kind: 'wordStart', text: term.prefix } as const] : []),

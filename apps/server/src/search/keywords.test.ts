@@ -45,9 +45,20 @@ const HORSES = [
     pricePence: 299_900,
   },
   { name: 'Racer', breed: 'thoroughbred', disciplines: ['allRounder'], county: 'West Yorkshire' },
-  { name: 'Bramble', breed: 'cob', county: 'Gloucestershire' },
+  {
+    name: 'Bramble',
+    breed: 'cob',
+    county: 'Gloucestershire',
+    colour: 'Piebald',
+    traits: ['noviceRide', 'goodInTraffic'],
+  },
   { name: 'Dai', breed: 'welshSectionD', county: 'North Yorkshire', description: 'Ref a_b. Bombproof.' },
-  { name: 'Gem', breed: 'welshSectionA', county: 'Gloucestershire' },
+  {
+    name: 'Gem',
+    breed: 'welshSectionA',
+    county: 'Gloucestershire',
+    description: 'First lead-rein for a child. Hacks.',
+  },
   { name: "Paddy's Boy", breed: 'highland' },
   { name: 'Éclair', county: 'Highland' },
 ];
@@ -76,7 +87,13 @@ test.each([
   ...rows(['gray filly', '15.2hh', "15'2", '8yo', '8 year old', '15.2-16.1hh connie mare under 8k kent'], ['Misty']),
   ...rows(['mare', 'mares for sale', 'conne'], ['Misty', 'Dearer']),
   ['cob in Glos', ['Bramble']],
-  ['Section A', ['Gem']],
+  ...rows(
+    ['suitable for a novice', 'beginner horse', 'good in traffic', 'coloured', 'coloured cob', 'black & white'],
+    ['Bramble'],
+  ),
+  ...rows(['Section A', 'LR pony', 'leadrein', '1st pony', 'kids pony', 'happy hacker'], ['Gem']),
+  ['bomb-proof', ['Dai']],
+  ['rising 6', ['Finn', 'Connie']],
   ['yorkshire', ['Racer', 'Dai']],
   ['15-16hh', ['Connie', 'Misty', 'Finn']],
   ['15.2 to 16.1hh', ['Misty', 'Finn', 'Dearer']],
@@ -112,6 +129,7 @@ test.each([
 });
 
 test.each([
+  ['is a word of the trade', { q: 'weight' }],
   ['is short', { q: 'fynn' }],
   ['is two edits away', { q: 'conmmra' }],
   ['matches a horse that the filters leave out', { q: 'dandy', sexes: 'mare' }],

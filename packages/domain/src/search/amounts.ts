@@ -12,24 +12,31 @@ export interface Amount {
   stated: Measure | undefined;
   /** Written `10+ years`. */
   open: boolean;
+  /** Written `15.2ish`. With a space, ISH is an Irish Sport Horse. */
+  rough: boolean;
   end: number;
 }
 
-const SPELT = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+export const SPELT =
+  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen'.split(
+    ' ',
+  );
 const AGE_UNIT = String.raw`(?:years?|yrs?)(?:[ -]?olds?)?|y[./ ]?o|y`;
-const HEIGHT_UNIT = String.raw`hands?(?: high)?|h\.?h|h[0-3]?|"|inch(?:es)?|cms?|centimet(?:re|er)s?|met(?:re|er)s?|m`;
 const PRICE_UNIT = 'k|grand|pounds?|quid|gbp';
-const NUMBER = String.raw`\d{1,9}(?:[.,':]\d{1,3}){0,3}|(?:${SPELT.join('|')})(?=[ -](?:years?|yrs?|yo)\b)`;
+/** The 2 of "16 hands 2" is inches, but not that of "16 hands 2 years" or "16 hands 2-4k". */
+const HANDS_AND_INCHES = String.raw`(?:hands? |hh)[0-3](?![ -]?(?:${AGE_UNIT}|${PRICE_UNIT})\b| ?(?:-|to) ?\d(?!\d))`;
+const HEIGHT_UNIT = String.raw`${HANDS_AND_INCHES}|hands?(?: high)?|h\.?h|h[0-3]?|"|inch(?:es)?|cms?|centimet(?:re|er)s?|met(?:re|er)s?|m`;
+const NUMBER = String.raw`1\d [0-3](?= ?(?:hh|hands))|\d{1,9}(?:[.,':]\d{1,3}){0,3}|(?:${SPELT.join('|')})(?=[ -](?:years?|yrs?|yo|hands)\b)`;
 
 const AMOUNT = new RegExp(
   String.raw`(?:(£) ?(\d{1,2} \d{3}\b)?|(aged?):? ?)?(${NUMBER})?(\+(?= ?(?:${AGE_UNIT}|${HEIGHT_UNIT})\b))?` +
-    String.raw`(?:[ -]?(?:(${AGE_UNIT})|(${HEIGHT_UNIT})|(${PRICE_UNIT})))?(?: ?o\.?v?\.?n\.?o)?(?![\w%]|[.,']\d)`,
+    String.raw`(?:[ -]?(?:(${AGE_UNIT})|(${HEIGHT_UNIT})|(${PRICE_UNIT})))?(?: ?o\.?v?\.?n\.?o)?(-?ish)?(?![\w%]|[.,']\d)`,
   'iy',
 );
 
 export function amountAt(text: string, start: number): Amount | undefined {
   AMOUNT.lastIndex = start;
-  const [all, pound, spaced, aged, plain, plus, years, height, money] = AMOUNT.exec(text) ?? [];
+  const [all, pound, spaced, aged, plain, plus, years, height, money, ish] = AMOUNT.exec(text) ?? [];
   const number = (spaced ?? plain)?.toLowerCase();
   if (!all || !number) return undefined;
   return {
@@ -37,6 +44,7 @@ export function amountAt(text: string, start: number): Amount | undefined {
     unit: (years ?? height ?? money ?? '').toLowerCase(),
     stated: pound || money ? 'price' : aged || years ? 'age' : height ? 'height' : undefined,
     open: Boolean(plus),
+    rough: Boolean(ish),
     end: start + all.length,
   };
 }

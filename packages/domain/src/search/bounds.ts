@@ -1,13 +1,19 @@
-import type { Reading } from '../reading';
+import { MAX_AGE } from '../age';
+import { handsToInches, inchesToHands, MAX_INCHES, MIN_INCHES } from '../height';
+import { accepted, type Reading } from '../reading';
 import { evenOut } from '../text';
+import { ageWordsAt } from './ageWords';
 import { amountAt, inThousands, looksLikeHands, looksLikePounds, readAmount, type Amount } from './amounts';
 import { RANGES, type Bounds, type Measure } from './query';
 
 const AT_MOST = String.raw`under|below|max(?:imum)?|up ?to|(?:no|not) (?:more|older|bigger|taller) than|(?:less|younger|smaller|cheaper) than|at most|budget(?: of)?|<=?|≤`;
 const AT_LEAST = String.raw`over|above|from|min(?:imum)?|at least|(?:no|not) (?:less|younger|smaller) than|(?:more|older|bigger|taller) than|>=?|≥`;
-const LEAD = new RegExp(String.raw`(?:(${AT_MOST})|(${AT_LEAST})|(between)|around|about|approx)[.:]? ?`, 'iy');
+const LEAD = new RegExp(
+  String.raw`(?:(${AT_MOST})|(${AT_LEAST})|(between)|(around|about|approx(?:imately)?|roughly|circa|c\.|~))[.:]? ?`,
+  'iy',
+);
 const TRAIL =
-  /(?: (max(?:imum)?|budget|(?:and|or|&) (?:under|below|less|younger|smaller))\b| ?(\+|(?:plus|min(?:imum)?|upwards?|(?:and|or|&) (?:over|above|up|more|older|bigger))\b))/iy;
+  /(?: (max(?:imum)?|budget|(?:and|or|&) (?:under|below|less|younger|smaller))\b| ?(\+|(?:plus|min(?:imum)?|upwards?|(?:and|or|&) (?:over|above|up|more|older|bigger))\b)| (approx|roughly|or so)\b)/iy;
 const JOIN = / ?(?:-|\/|(?:up ?)?to|or|(and|&)) ?/iy;
 /** What is left at the end of the text while a bound is still being typed. */
 const UNFINISHED = new RegExp(String.raw`(^| )(?:${AT_MOST.replace('max(?:imum)?|', '')}|over|above|between)$`, 'i');
@@ -18,7 +24,7 @@ const FENCE_FIRST = /(?:\d{1,2}[05] ?cms?|1[.,]\d[05]? ?m) (?:show[ -]?)?jump/iy
 /** "Pony for a 7 year old" gives the rider's age. */
 const RIDER = /(?:(?:pony|cob|suitable|safe) for(?: an?)?|for (?:my|our)|to suit(?: an?)?) $/i;
 const RIDERS_AGE = "That reads as the rider's age, so it is left out";
-const STARTS = /[\w\u00c0-\u024f]+(?:[.,']\d+)*|[£<>≤≥]/g;
+const STARTS = /c\.(?=\d)|[\w\u00c0-\u024f]+(?:[.,']\d+)*|[£<>≤≥~]/g;
 
 interface Bound {
   measure: Measure;
@@ -45,7 +51,7 @@ function rangeMeasure(low: Amount, high: Amount): Measure | undefined {
 function unitOf(amount: Amount, other: Amount): string {
   if (amount.unit) return amount.unit;
   if (inThousands(other.unit)) return Number(amount.number) < 100 ? other.unit : '';
-  return looksLikeHands(amount) ? '' : other.unit.replace(/\d/, '');
+  return looksLikeHands(amount) ? '' : other.unit.replace(/ ?\d/, '');
 }
 
 function rangeFrom(low: Amount, text: string, between: boolean): Bound | undefined {
@@ -63,14 +69,26 @@ function rangeFrom(low: Amount, text: string, between: boolean): Bound | undefin
   return backwards ? { measure, min: max, max: min, end: high.end } : { measure, min, max, end: high.end };
 }
 
+/** "About" allows an inch or a year either way. */
+function thereabouts(measure: 'height' | 'age', value: number): Pick<Bound, 'min' | 'max'> {
+  const moved = (step: number) =>
+    measure === 'age'
+      ? Math.min(MAX_AGE, Math.max(0, value + step))
+      : inchesToHands(Math.min(MAX_INCHES, Math.max(MIN_INCHES, handsToInches(value) + step)));
+  return { min: accepted(moved(-1)), max: accepted(moved(1)) };
+}
+
 function boundAt(text: string, start: number): Bound | undefined {
-  const [lead = '', atMost, atLeast, between] = matchAt(LEAD, text, start);
+  const inWords = ageWordsAt(text, start);
+  if (inWords) return { measure: 'age', ...inWords };
+
+  const [lead = '', atMost, atLeast, between, about] = matchAt(LEAD, text, start);
   const amount = amountAt(text, start + lead.length);
   if (!amount) return undefined;
   const range = rangeFrom(amount, text, Boolean(between));
   if (range) return range;
 
-  const [trail = '', orLess, orMore] = matchAt(TRAIL, text, amount.end);
+  const [trail = '', orLess, orMore, orSo] = matchAt(TRAIL, text, amount.end);
   // In `15.2hh max 8k` the word belongs to what follows it.
   const next = /[a-z]$/i.test(trail) ? amountAt(text, amount.end + trail.length + 1) : undefined;
   const trails = !atMost && !atLeast && !(next && (measureOf(next) || looksLikePounds(next)));
@@ -80,12 +98,17 @@ function boundAt(text: string, start: number): Bound | undefined {
   const measure = measureOf(amount) ?? ((upper || lower) && looksLikePounds(amount) ? 'price' : undefined);
   if (!measure) return undefined;
   const value = readAmount(measure, amount.number, amount.unit);
+  const end = amount.end + (trails ? trail.length : 0);
+  const rough = about || amount.rough || (trails && orSo);
+  if (rough && !upper && !lower && measure !== 'price' && value.ok) {
+    return { measure, ...thereabouts(measure, value.value), end };
+  }
   return {
     measure,
     // A price alone is a budget; a height or an age alone is exact.
     min: lower || (!upper && measure !== 'price') ? value : undefined,
     max: upper || !lower ? value : undefined,
-    end: amount.end + (trails ? trail.length : 0),
+    end,
   };
 }
 

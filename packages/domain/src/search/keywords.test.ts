@@ -24,7 +24,9 @@ test.each([
       '15h2',
       '157cm',
       '1.57m',
-      'around 15.2',
+      '15 hands 2',
+      '15hh2',
+      '15 2hh',
       '15\'2"',
     ],
     height(15.2, 15.2),
@@ -81,6 +83,21 @@ test.each([
     ['£3,000-£5,000', '3-5k', '£3-5k', '£3k to £5k', '£3000 - 5000', '3000-5000', 'between £3k and £5k'],
     price(3000, 5000),
   ),
+  ...rows(['approx 15hh', 'around 15.0', '~15hh', 'c.15hh', '15hh approx', '15hh-ish', '15.0ish'], height(14.3, 15.1)),
+  ...rows(['rising 5', 'Rising five', 'rising 5yo', 'rising 5 years old'], age(4, 5)),
+  ...rows(['foal', 'weanlings', '6 months old'], age(0, 1)),
+  ['yearling', age(1, 1)],
+  ['18-month-old', age(1, 2)],
+  ['youngster', age(0, 4)],
+  ['about 8yo', age(7, 9)],
+  ['about 19hh', height(18.3, 19)],
+  ['about £5k', price(none, 5000)],
+  ['fifteen hands', height(15, 15)],
+  ['15 hands 2 to 16 hands 1', height(15.2, 16.1)],
+  ['15 to 16 hands 2', height(15, 16.2)],
+  ['15 hands 2 years old', { ...height(15, 15), ...age(2, 2) }],
+  ['15 hands 2-4k', { ...height(15, 15), ...price(2000, 4000) }],
+  ['rising 5 15.2hh', { ...height(15.2, 15.2), ...age(4, 5) }],
   ['£500-2k', price(500, 2000)],
   ['12.5-15k', price(12_500, 15_000)],
   ['£5k+', price(5000, none)],
@@ -92,14 +109,27 @@ test.each([
   expect(readKeywords(text)).toEqual({ bounds, terms: [], hints: [], remainder: '' });
 });
 
-test.each(['15', '5000', 'BE90', '1.10', 'from 2018', 'jumps 90cm', '100%', 'under saddle', '2 mares', 'Max'])(
-  '%s has no bounds',
-  (text) =>
-    expect(readKeywords(text)).toMatchObject({
-      bounds: expect.toSatisfy((bounds) => !Object.keys(bounds).length),
-      hints: [],
-      remainder: text,
-    }),
+test.each([
+  '15',
+  '5000',
+  'BE90',
+  '1.10',
+  'from 2018',
+  'jumps 90cm',
+  '100%',
+  'under saddle',
+  '2 mares',
+  'Max',
+  'mare in foal',
+  'foal at foot',
+  '6 month loan',
+  'Rising Star',
+])('%s has no bounds', (text) =>
+  expect(readKeywords(text)).toMatchObject({
+    bounds: expect.toSatisfy((bounds) => !Object.keys(bounds).length),
+    hints: [],
+    remainder: text,
+  }),
 );
 
 test.each([
@@ -125,6 +155,15 @@ test.each([
   ['kent or surrey', [{ counties: ['Kent', 'Surrey'] }]],
   ['connemara x tb', [{ breeds: ['connemaraCross'] }]],
   ['northern ireland', [{ counties: expect.arrayContaining(['County Down', 'County Tyrone']) }]],
+  ['16.2 ISH', [{ breeds: ['irishSportHorse'] }]],
+  ['NI', [{ counties: expect.arrayContaining(['County Down']) }]],
+  ['east anglia', [{ counties: ['Cambridgeshire', 'Essex', 'Norfolk', 'Suffolk'] }]],
+  ['north wales', [{ counties: ['Conwy', 'Denbighshire', 'Flintshire', 'Gwynedd', 'Isle of Anglesey', 'Wrexham'] }]],
+  ['mid wales', [{ counties: ['Ceredigion', 'Powys'] }]],
+  ['S. Wales', [{ counties: expect.arrayContaining(['Cardiff', 'Pembrokeshire']) }]],
+  ['SW England', [{ counties: expect.arrayContaining(['Devon']) }]],
+  ['the midlands', [{ counties: expect.arrayContaining(['Rutland', 'Shropshire']) }]],
+  ['west midlands', [{ counties: expect.arrayContaining(['West Midlands', 'Shropshire']) }]],
   ['riding club', [{ words: ['riding'], breeds: [] }, { prefix: 'club' }]],
   [
     'show ju',
@@ -139,7 +178,7 @@ test.each([
 test('every name and alias of a breed or county is one term that means it', () => {
   const meanings = (text, field) => readKeywords(text).terms.map((term) => term[field]);
   for (const { id, name, aliases } of BREEDS) {
-    for (const text of [name, ...aliases])
+    for (const text of [name, ...aliases].filter((alias) => alias !== 'coloured cob'))
       expect(meanings(text, 'breeds'), text).toEqual([expect.arrayContaining([id])]);
   }
   for (const { name, aliases } of COUNTIES) {
@@ -158,6 +197,9 @@ test.each([
   ['ponies', 'ponies'],
   ['Shetland pony', 'ponies'],
   ['pony for loan', 'loans'],
+  ['horse to share', 'loans'],
+  ['LWVTB', 'loans'],
+  ['mother/daughter share', undefined],
   ['polo pony', undefined],
   ['horse', undefined],
 ])('%s asks for %s', (text, market) => expect(readKeywords(text).market).toBe(market));
@@ -194,6 +236,7 @@ test.each(['within 50 miles of Kent', '50 miles from kent,', 'under 50miles of K
 );
 
 test('a distance from no county is explained', () => {
+  expect(readKeywords('horses near me')).toMatchObject({ terms: [], hints: [expect.stringContaining('Measure')] });
   expect(readKeywords('cob within 50 miles of me').hints).toEqual([expect.stringContaining('Measure from a county')]);
 });
 
@@ -206,7 +249,8 @@ test.each([
   expect(readKeywords(typed).terms).toMatchObject([{ sexes, words: [] }]);
 });
 
-test('a breed that is ruled out is not searched for, and other negations stay words', () => {
+test('a breed or colour that is ruled out is not searched for, and other negations stay words', () => {
+  expect(readKeywords('not grey')).toMatchObject({ terms: [], hints: [expect.stringContaining('ruled out')] });
   expect(readKeywords('no thoroughbreds')).toMatchObject({ terms: [], hints: [expect.stringContaining('ruled out')] });
   expect(readKeywords('no vices').terms).toMatchObject([{ words: ['no'] }, { words: ['vices'] }]);
 });
@@ -218,4 +262,11 @@ test("a fence's height and a rider's age are not taken for the horse's", () => {
   expect(readKeywords('first pony for 7 year old').bounds).toEqual({});
   expect(readKeywords('first pony for 7 year old').hints).toEqual([expect.stringContaining("rider's age")]);
   expect(readKeywords('looking for a 7 year old').bounds).toEqual({ ageMin: 7, ageMax: 7 });
+});
+
+test('a kind of loan finds every loan, not the part-breds, and says so', () => {
+  expect(readKeywords('part loan')).toMatchObject({
+    terms: [],
+    hints: [expect.stringContaining('Every kind of loan')],
+  });
 });

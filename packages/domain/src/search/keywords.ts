@@ -1,8 +1,9 @@
-import { SEXES } from '../choices';
+import { SEXES, type Trait } from '../choices';
 import { countiesWithin } from '../counties';
-import { foldedWords } from '../text';
+import { foldedWords, foldText } from '../text';
 import { liftBounds } from './bounds';
 import { liftDistance, type Distance } from './distance';
+import { alternativesTo } from './jargon';
 import { completionsOf, noMeaning, phraseBook, phrasesAt, type Meaning } from './phrases';
 import { MARKETS, RANGES, type Bounds, type Market, type Search } from './query';
 
@@ -14,6 +15,8 @@ export interface Term extends Meaning {
   words: string[];
   /** The start of such a word. */
   prefix?: string;
+  /** What its seller has ticked. */
+  traits: Trait[];
 }
 
 export interface Keywords {
@@ -29,21 +32,20 @@ export interface Keywords {
 }
 
 const FILLER = new Set(
-  'a an the in near for on to of and or with sale buy wanted looking horse horses pony ponies loan loans i want my our only please'.split(
+  'a an the in near for on to of and or with sale buy wanted looking horse horses pony ponies loan loans i want my our only please suit suitable'.split(
     ' ',
   ),
 );
 
-const SPELLINGS = [
-  ['grey', 'gray'],
-  ['coloured', 'colored'],
-  ['chestnut', 'chesnut'],
-];
+const NEAR_ME = /\b(?:near me|nearby|close to me)\b/i;
+/** Kinds of loan, which only the loan terms tell apart. A "mother daughter share" is bought. */
+const LOAN_KINDS = /\b(?:(?:full|part|permanent|long term) loans?|lwvtb|(daughter )?share)\b/g;
+const COLOURS = /^(?:gr[ae]y|chest?nut|colou?red|bay|black|dun|palomino|piebald|skewbald)s?$/;
 
-const emptyTerm = (): Term => ({ ...noMeaning(), names: [], words: [] });
+const emptyTerm = (): Term => ({ ...noMeaning(), names: [], words: [], traits: [] });
 
 function widen(term: Term, more: Partial<Term>) {
-  for (const field of ['breeds', 'disciplines', 'sexes', 'counties', 'names', 'words'] as const) {
+  for (const field of ['breeds', 'disciplines', 'sexes', 'counties', 'names', 'words', 'traits'] as const) {
     const values: string[] = term[field];
     for (const value of more[field] ?? []) if (!values.includes(value)) values.push(value);
   }
@@ -59,6 +61,7 @@ function meaningAfter(before: readonly string[], meaning: Meaning): Meaning {
 function readTerms(words: readonly string[]): Term[] {
   const placed: { term: Term; start: number }[] = [];
   const before = (start: number) => words.slice(Math.max(0, start - 2), start);
+  const alternatives = alternativesTo(words);
   let endsInPhrase = false;
 
   for (let start = 0, length = 1; start < words.length; start += length) {
@@ -76,7 +79,7 @@ function readTerms(words: readonly string[]): Term[] {
     const term = previous && words[start - 1] === 'or' ? previous : emptyTerm();
     if (term !== previous) placed.push({ term, start });
     if (phrase && meaning) widen(term, { ...meaningAfter(before(start), meaning), names: [phrase] });
-    else widen(term, { words: SPELLINGS.find((spellings) => spellings.includes(word)) ?? [word] });
+    else for (const more of [alternatives[start] ?? {}, { words: [word] }]) widen(term, more);
     if (!meaning && start === words.length - 1) term.prefix = word;
   }
 
@@ -100,8 +103,8 @@ function liftNegations(words: readonly string[]) {
     let end = at;
     for (let lead = NEGATION; lead.test(words[end] ?? ''); lead = /^n?or$/) {
       const start = end + (/^(?:an?|in)$/.test(words[end + 1] ?? '') ? 2 : 1);
-      const [phrase = ''] = phrasesAt(words, start);
-      const meaning = phraseBook().get(phrase);
+      const [phrase = words[start] ?? ''] = phrasesAt(words, start);
+      const meaning = phraseBook().get(phrase) ?? (COLOURS.test(phrase) && { words: [phrase] });
       if (!meaning) break;
       widen(unwanted, meaning);
       end = start + phrase.split(' ').length;
@@ -123,16 +126,20 @@ function marketOf(words: readonly string[]): Market | undefined {
 export function readKeywords(typed: string): Keywords {
   const { distance, rest } = liftDistance(typed);
   const { wording, ...lifted } = liftBounds(rest);
-  const words = foldedWords(wording);
+  const folded = foldText(wording.replace(NEAR_ME, ''));
+  const simplified = folded.replace(LOAN_KINDS, (kind, bought) => (bought ? kind : 'loan'));
+  if (simplified !== folded) lifted.hints.push('Every kind of loan is shown. Each profile gives its terms');
+  const words = foldedWords(simplified);
   const { kept, unwanted } = liftNegations(words);
   const terms = readTerms(kept);
   if (unwanted.sexes.length)
     terms.push({ ...emptyTerm(), sexes: SEXES.filter((sex) => !unwanted.sexes.includes(sex)) });
-  if (unwanted.breeds.length || unwanted.disciplines.length || unwanted.counties.length) {
-    lifted.hints.push('Only a sex can be ruled out. Choose the breeds, disciplines or counties you want in Filters');
+  if (unwanted.breeds.length || unwanted.disciplines.length || unwanted.counties.length || unwanted.words.length) {
+    lifted.hints.push('Only a sex can be ruled out. For anything else, ask for what you do want');
   }
   if (distance) terms.push({ ...emptyTerm(), counties: countiesWithin(distance.county, distance.withinMiles) });
-  if (/\d ?miles\b/i.test(wording)) lifted.hints.push('Measure from a county, as in “within 50 miles of Kent”');
+  if (NEAR_ME.test(wording) || /\d ?miles\b/i.test(wording))
+    lifted.hints.push('Measure from a county, as in “within 50 miles of Kent”');
   return { ...lifted, distance, terms, market: marketOf(words) };
 }
 

@@ -2,6 +2,7 @@ import { BREEDS, type BreedId } from '../breeds';
 import type { Discipline, Sex } from '../choices';
 import { COUNTIES, type CountyName } from '../counties';
 import { foldText } from '../text';
+import { areas } from './areas';
 
 /** The values that a phrase names. It matches a horse with any of them. */
 export interface Meaning {
@@ -26,29 +27,36 @@ const SEX_PHRASES: Record<Sex, string[]> = {
   stallion: ['stallion', 'colt'],
 };
 
-/** Parts of names such as "Riding / Show Pony" that are everyday words when they stand alone. */
-const EVERYDAY = ['Riding', 'Other', 'Unknown'];
+/** Everyday words: the "Riding" of "Riding / Show Pony", and a colour that would otherwise find every bay cob. */
+const EVERYDAY = ['Riding', 'Other', 'Unknown', 'coloured cob'];
 
 function buildPhrases(): Map<string, Meaning> {
   const phrases = new Map<string, Meaning>();
   function add<Field extends keyof Meaning>(field: Field, value: Meaning[Field][number], names: readonly string[]) {
     for (const phrase of new Set(names.map(foldText))) {
       const meaning = phrases.get(phrase) ?? noMeaning();
-      (meaning[field] as string[]).push(value);
+      const values: string[] = meaning[field];
+      if (!values.includes(value)) values.push(value);
       phrases.set(phrase, meaning);
     }
   }
 
   for (const { id, name, aliases } of BREEDS) {
-    add('breeds', id, [name, ...name.split(' / ').filter((part) => !EVERYDAY.includes(part)), ...aliases]);
+    const names = [name, ...name.split(' / '), ...aliases];
+    add(
+      'breeds',
+      id,
+      names.filter((text) => !EVERYDAY.includes(text)),
+    );
   }
   for (const [value, names] of Object.entries(DISCIPLINE_PHRASES)) add('disciplines', value as Discipline, names);
   for (const [value, names] of Object.entries(SEX_PHRASES)) add('sexes', value as Sex, names);
   const singulars = [...phrases].filter(([phrase]) => /(?:\w{3}[^sxy]|cob|tb)$/.test(phrase));
 
   for (const { name, aliases } of COUNTIES) add('counties', name, [name, ...aliases]);
-  const inRegions = COUNTIES.filter(({ region }) => !phrases.has(foldText(region)));
-  for (const { name, region } of inRegions) add('counties', name, [region]);
+  for (const [names, holds] of areas()) {
+    for (const { name } of COUNTIES.filter(holds)) add('counties', name, names);
+  }
 
   for (const [phrase, meaning] of singulars) if (!phrases.has(`${phrase}s`)) phrases.set(`${phrase}s`, meaning);
   return phrases;

@@ -6,6 +6,8 @@ import { termCondition } from '../filters';
 import type { ListingIndex } from './listingIndex';
 
 const CORRECTABLE = /^[a-z]{5,30}$/;
+/** Spelt rightly, though a small market may have no advert with them: "weight carrier" is no "wight farrier". */
+const TRADE_WORDS = new Set('weight carrier mother share white month months driving project'.split(' '));
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const PHRASE_WORDS = new Set([...phraseBook().keys()].flatMap((phrase) => phrase.split(' ')));
 /** Some aliases are misspellings themselves, and a correction should not offer one if the name is as near. */
@@ -36,14 +38,16 @@ function nearestWord(index: ListingIndex, word: string): string | undefined {
 }
 
 /** The start of a breed or county is spelt well enough, even if none is listed today. */
-const namesSomething = ({ breeds, disciplines, sexes, counties }: Term) =>
-  breeds.length + disciplines.length + sexes.length + counties.length > 0;
+const namesSomething = ({ breeds, disciplines, sexes, counties, traits }: Term) =>
+  breeds.length + disciplines.length + sexes.length + counties.length + traits.length > 0;
 
 /** The keywords with each word that matches no listing corrected by one edit, or nothing if none was. */
 export function correctSpelling(index: ListingIndex, q: string): string | undefined {
   const corrections = new Map<string, string>();
   for (const term of readKeywords(q).terms) {
-    const suspects = term.words.filter((word) => CORRECTABLE.test(word) && !PHRASE_WORDS.has(word));
+    const suspects = term.words.filter(
+      (word) => CORRECTABLE.test(word) && !PHRASE_WORDS.has(word) && !TRADE_WORDS.has(word),
+    );
     if (suspects.length === 0 || namesSomething(term) || index.count(termCondition(term)) > 0) continue;
     for (const word of suspects) corrections.set(word, nearestWord(index, word) ?? word);
   }

@@ -20,6 +20,7 @@ function meetsTerm(horse, term) {
     term.sexes.includes(horse.sex) ||
     term.counties.includes(horse.county) ||
     term.disciplines.some((discipline) => horse.disciplines.includes(discipline)) ||
+    term.traits.some((trait) => horse.traits.includes(trait)) ||
     term.names.some((name) => ` ${foldText(horse.name)} `.includes(` ${name} `)) ||
     term.words.some((word) => text.includes(` ${word} `)) ||
     (term.prefix !== undefined && text.includes(` ${term.prefix}`))
