@@ -37,7 +37,7 @@ export function MediaPanel({ tray }: { tray: MediaTray }) {
     <Panel title="Photos and videos">
       <Text variant="small" colour="muted">
         {`Up to ${photo.count} photos, and ${video.count} videos of up to ${video.seconds} seconds. `}
-        The first photo is the cover. Locations are removed from every file.
+        The first photo is the cover: hold and drag to reorder. Locations are removed from every file.
       </Text>
       {items.length > 0 && (
         <ReorderGrid

@@ -1,7 +1,16 @@
-import { useState } from 'react';
+import type { CSSProperties } from 'react';
+import { usePointerDrag } from '@/hooks/usePointerDrag';
 import type { ReorderProps } from './reorderProps';
 
-/** The browser's own drag and drop, since the phone's grid would bring a megabyte of animation code with it. */
+const GRID: CSSProperties = {
+  display: 'grid',
+  cursor: 'grab',
+  userSelect: 'none',
+  WebkitUserSelect: 'none',
+  WebkitTouchCallout: 'none',
+};
+
+/** The phone's grid would bring a megabyte of animation code with it. */
 export function ReorderGrid<Item extends { id: string }>({
   items,
   columns,
@@ -9,39 +18,24 @@ export function ReorderGrid<Item extends { id: string }>({
   renderItem,
   onMove,
 }: ReorderProps<Item>) {
-  const [held, setHeld] = useState<string>();
-  const [over, setOver] = useState<string>();
+  const { drag, gridProps } = usePointerDrag((from, to) => items[from] && onMove(items[from].id, to));
 
-  function release() {
-    setHeld(undefined);
-    setOver(undefined);
+  function lookOf(index: number): CSSProperties {
+    if (index !== drag?.from) return { opacity: index === drag?.to ? 0.4 : 1 };
+    return {
+      position: 'relative',
+      zIndex: 1,
+      cursor: 'grabbing',
+      transform: `translate(${drag.x}px, ${drag.y}px) scale(1.08)`,
+    };
   }
 
   return (
-    <div style={{ display: 'grid', gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))`, columnGap: gap }}>
+    <div {...gridProps} style={{ ...GRID, gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))`, columnGap: gap }}>
       {items.map((item, index) => (
-        <div
-          key={item.id}
-          draggable
-          style={{ cursor: 'grab', opacity: item.id === held || item.id === over ? 0.5 : 1 }}
-          onDragStart={(event) => {
-            // Safari starts no drag that carries nothing.
-            event.dataTransfer.setData('application/x-tile', item.id);
-            setHeld(item.id);
-          }}
-          onDragOver={(event) => {
-            if (!held) return;
-            event.preventDefault();
-            setOver(item.id);
-          }}
-          onDrop={(event) => {
-            event.preventDefault();
-            if (held && held !== item.id) onMove(held, index);
-            release();
-          }}
-          onDragEnd={release}
-        >
-          {renderItem(item)}
+        // The outer box stays where it is, as the place to drop on.
+        <div key={item.id}>
+          <div style={lookOf(index)}>{renderItem(item)}</div>
         </div>
       ))}
     </div>
