@@ -43,9 +43,10 @@ function HeightField({ form: { control } }: Props) {
 
 function Ticks({ form, name, names, ...words }: Props & TickProps) {
   const { field, fieldState } = useController({ control: form.control, name });
+  const { ref, value, onChange } = field;
   return (
     <Field {...words} error={fieldState.error?.message}>
-      <ChipChoices label={words.label} names={names} selected={field.value} onChange={field.onChange} />
+      <ChipChoices label={words.label} names={names} selected={value} onChange={onChange} ref={ref} />
     </Field>
   );
 }

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from './Chip';
 import { space } from '@/constants/metrics';
@@ -8,16 +9,26 @@ interface Props<Value extends string> {
   selected?: Value[];
   counts?: Record<string, number>;
   onChange: (selected: Value[]) => void;
+  /** To the first chip, for a form to focus when the choice is missing. */
+  ref?: Ref<View>;
 }
 
-export function ChipChoices<Value extends string>({ label, names, selected = [], counts, onChange }: Props<Value>) {
+export function ChipChoices<Value extends string>({
+  label,
+  names,
+  selected = [],
+  counts,
+  onChange,
+  ref,
+}: Props<Value>) {
   return (
     <View role="group" aria-label={label} style={chipStyles.row}>
-      {(Object.keys(names) as Value[]).map((value) => {
+      {(Object.keys(names) as Value[]).map((value, index) => {
         const chosen = selected.includes(value);
         return (
           <Chip
             key={value}
+            ref={index === 0 ? ref : undefined}
             label={names[value]}
             selected={chosen}
             count={counts?.[value]}

@@ -1,5 +1,5 @@
 import { useId, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 import { size, space } from '@/constants/metrics';
 import type { IconName } from '@/types/icons';
 import { DiscButton } from './DiscButton';
@@ -49,8 +49,11 @@ export function TextField({ label, hint, error, icon, unit, style, secureTextEnt
   );
 }
 
+/** A phone's box grows with its text unasked. */
+const growing = Platform.OS === 'web' && ({ fieldSizing: 'content', maxHeight: size.field * 7 } as TextStyle);
+
 const styles = StyleSheet.create({
   input: { flex: 1, minHeight: size.field - 2 },
-  multiline: { minHeight: size.field * 2.5, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { minHeight: size.field * 2.5, paddingVertical: space.md, textAlignVertical: 'top', ...growing },
   eye: { marginRight: -space.md },
 });
