@@ -29,6 +29,8 @@ export function useLeaveGuard(unsaved: boolean) {
   }, [unsaved]);
 
   return (leave: () => void) => {
+    // A slow save can finish after the person has gone elsewhere.
+    if (!navigation.isFocused()) return;
     saved.current = true;
     leave();
   };

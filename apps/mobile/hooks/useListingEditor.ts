@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { missingForPublish } from '@horse-marketplace/domain/listingRules';
 import type { OwnListing } from '@horse-marketplace/domain/schemas/listings';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type Resolver } from 'react-hook-form';
 import { useStore } from 'zustand';
 import type { Services } from '@/services/createServices';
@@ -20,6 +20,7 @@ import {
 } from '@/utils/listingForm';
 import { useGo, useGoBack } from './useGo';
 import { useKeptTyping } from './useKeptTyping';
+import { useKeptWork } from './useKeptWork';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useServices } from './useServices';
 
@@ -38,6 +39,12 @@ function openDraft(services: Services, id: string, listing: OwnListing | undefin
   return { ensure, tray: createMediaTray(services, id, listing?.media ?? [], ensure) };
 }
 
+/** By account. A yard's next horse is most likely where its last one is. */
+const createLastCounties = () => new Map<string | null, ReadListing['county']>();
+
+const usualCounty = ({ get, session }: Services) =>
+  get(createLastCounties).get(session.accountId()) ?? session.store.getState().account?.county;
+
 /** `listing` is what was stored when the editor opened, or nothing for a new horse. */
 export function useListingEditor(id: string, listing: OwnListing | undefined, onCreated?: () => void) {
   const services = useServices();
@@ -46,16 +53,18 @@ export function useListingEditor(id: string, listing: OwnListing | undefined, on
   const goBack = useGoBack();
   const [{ ensure, tray }] = useState(() => openDraft(services, id, listing, onCreated));
   const [pressed, setPressed] = useState<'save' | 'publish'>();
-  const published = !!listing && listing.status !== 'draft';
+  const [published, setPublished] = useState(!!listing && listing.status !== 'draft');
 
   const resolver: Resolver<TypedListing, unknown, ReadListing> = (typed, ...rest) =>
     zodResolver(listingFormSchema(new Date(services.clock.now()), listing?.birthYear))(withoutHidden(typed), ...rest);
   const form = useForm({
     resolver,
     mode: 'onTouched',
-    defaultValues: typedListingOf(listing ?? { county: services.session.store.getState().account?.county }),
+    defaultValues: typedListingOf(listing ?? { county: usualCounty(services) }),
   });
   useKeptTyping(form);
+  useKeptWork('media', tray.unsaved, tray.resume);
+  useEffect(() => tray.open(), [tray]);
 
   const unsent = useStore(tray.store, ({ items }) =>
     (['failed', 'sending'] as const).find((state) => items.some((item) => item.state === state)),
@@ -68,9 +77,11 @@ export function useListingEditor(id: string, listing: OwnListing | undefined, on
     const photoCount = tray.store.getState().items.filter(({ kind }) => kind === 'photo').length;
     const missing = publish || published ? missingForPublish({ ...fields, photoCount }) : {};
     const ready = Object.keys(missing).length === 0;
+    const typed = form.getValues();
+    const onScreen = () => JSON.stringify([form.getValues(), tray.order()]);
+    const whenPressed = onScreen();
     // A draft is saved whatever it lacks. A published listing is never left incomplete.
     if (ready || !published) {
-      const typed = form.getValues();
       await ensure();
       await writes.change(id, {
         ...fields,
@@ -78,17 +89,17 @@ export function useListingEditor(id: string, listing: OwnListing | undefined, on
         ...(publish && ready && { status: 'active' }),
       });
       form.reset(typed, { keepValues: true, keepSubmitCount: true, keepIsSubmitted: true });
-      tray.orderSaved();
+      if (onScreen() === whenPressed) tray.orderSaved();
+      if (!listing) services.get(createLastCounties).set(services.session.accountId(), fields.county);
     }
     if (!ready) return showFaults(form, missing);
 
     showToast(publish ? 'Published' : published ? 'Changes saved' : 'Draft saved');
-    if (publish) {
-      leave(() => navigation.dispatch(StackActions.replace('Horse', { id })));
-      void services.get(createPush).offer();
-    } else if (tray.store.getState().items.every(({ state }) => state === 'stored')) {
-      leave(published ? goBack : () => go({ screen: 'MyListings' }));
-    }
+    if (publish) void services.get(createPush).offer();
+    // The editor stays open for an upload, and for whatever was changed while a slow save was on its way.
+    if (onScreen() !== whenPressed || tray.unsaved().files.length > 0) return setPublished(published || publish);
+    if (publish) leave(() => navigation.dispatch(StackActions.replace('Horse', { id })));
+    else leave(published ? goBack : () => go({ screen: 'MyListings' }));
   }
 
   function submit(action: 'save' | 'publish') {

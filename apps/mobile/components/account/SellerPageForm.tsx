@@ -10,6 +10,7 @@ import { FormScroll } from '@/components/ui/FormScroll';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { useGoBack } from '@/hooks/useGo';
+import { useKeptTyping } from '@/hooks/useKeptTyping';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useOffline } from '@/hooks/useOffline';
 import { useServices } from '@/hooks/useServices';
@@ -29,6 +30,7 @@ export function SellerPageForm({ account }: { account: Account }) {
     values: { displayName, about, county, youtubeUrl: youtubeUrl ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
+  useKeptTyping(form);
   const { control, formState } = form;
   const leave = useLeaveGuard(formState.isDirty);
 

@@ -7,6 +7,7 @@ import { radius, space } from '@/constants/metrics';
 import { themedStyles } from '@/hooks/useTheme';
 import { confirm } from '@/services/confirm';
 import type { MediaTray, TrayItem } from '@/services/uploads/createMediaTray';
+import { MoveButtons } from './MoveButtons';
 
 interface Props {
   tray: MediaTray;
@@ -16,7 +17,7 @@ interface Props {
 
 export function MediaTile({ tray, items, item }: Props) {
   const styles = useStyles();
-  const { id, kind, previewUri, state, progress = 0 } = item;
+  const { id, kind, previewUri, thumbhash, state, progress = 0 } = item;
   const index = items.findIndex((other) => other.id === id);
   const number = items.filter((other) => other.kind === kind).findIndex((other) => other.id === id) + 1;
   const name = `${kind} ${number}`;
@@ -30,8 +31,11 @@ export function MediaTile({ tray, items, item }: Props) {
   return (
     <View>
       <View style={styles.picture}>
-        <Photo uri={previewUri} style={StyleSheet.absoluteFill} />
+        <Photo uri={previewUri} thumbhash={thumbhash} style={StyleSheet.absoluteFill} />
         {state !== 'stored' && <View style={[StyleSheet.absoluteFill, styles.veil]} />}
+        {(kind === 'video' ? state !== 'failed' : state === 'stored' && number === 1) && (
+          <Tag small tone="dark" label={kind === 'video' ? 'Video' : 'Cover'} style={styles.tag} />
+        )}
         {state === 'sending' && (
           <View
             accessible
@@ -48,25 +52,9 @@ export function MediaTile({ tray, items, item }: Props) {
         {state === 'failed' && (
           <Button small variant="danger" label="Retry" aria-label={`Retry ${name}`} onPress={() => tray.retry(id)} />
         )}
-        {state === 'stored' && (kind === 'video' || number === 1) && (
-          <Tag small tone="dark" label={kind === 'video' ? 'Video' : 'Cover'} style={styles.tag} />
-        )}
         <DiscButton icon="close" label={`Remove ${name}`} variant="onPhoto" style={styles.remove} onPress={remove} />
       </View>
-      <View style={styles.arrows}>
-        <DiscButton
-          icon="arrow-back"
-          label={`Move ${name} earlier`}
-          disabled={index === 0}
-          onPress={() => tray.move(id, index - 1)}
-        />
-        <DiscButton
-          icon="arrow-forward"
-          label={`Move ${name} later`}
-          disabled={index === items.length - 1}
-          onPress={() => tray.move(id, index + 1)}
-        />
-      </View>
+      <MoveButtons name={name} index={index} count={items.length} onMove={(to) => tray.move(id, to)} />
     </View>
   );
 }
@@ -90,5 +78,4 @@ const useStyles = themedStyles((colours) => ({
   done: { flex: 1, backgroundColor: colours.white },
   tag: { margin: 2 },
   remove: { position: 'absolute', top: 0, right: 0, transform: [{ scale: 0.8 }] },
-  arrows: { flexDirection: 'row', justifyContent: 'space-evenly' },
 }));

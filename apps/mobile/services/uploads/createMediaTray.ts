@@ -5,6 +5,7 @@ import { createStore } from 'zustand';
 import { hasStatus, isFinalRefusal, messageOf } from '@/services/api/ApiError';
 import type { Services } from '@/services/createServices';
 import { createListingWrites } from '@/services/listings/listingQueries';
+import { createUploadQueue } from './createUploadQueue';
 import { faultOf, type PickedFile } from './pickedFile';
 import { prepareFile, uploadFile } from './uploadFile';
 
@@ -13,16 +14,25 @@ export interface TrayItem {
   id: string;
   kind: MediaKind;
   previewUri?: string;
+  thumbhash?: string | null;
   state: 'sending' | 'failed' | 'stored';
   progress?: number;
 }
 
+/** What one tray hands to the next when a sign-in ends between them. */
+interface UnsavedMedia {
+  files: [id: string, file: PickedFile][];
+  order: string[];
+  reordered: boolean;
+}
+
 export type MediaTray = ReturnType<typeof createMediaTray>;
 
-const storedItem = ({ id, kind, thumbUrl }: MediaItem): TrayItem => ({
+const storedItem = ({ id, kind, thumbUrl, thumbhash }: MediaItem): TrayItem => ({
   id,
   kind,
   previewUri: thumbUrl,
+  thumbhash,
   state: 'stored',
 });
 
@@ -35,10 +45,10 @@ export function createMediaTray(
 ) {
   const store = createStore(() => ({ items: stored.map(storedItem), problems: [] as string[], reordered: false }));
   const unsent = new Map<string, { file: PickedFile; prepared?: PickedFile; stop: AbortController }>();
-  // Two at a time: ten full-size photos decoded at once would exhaust a phone's memory.
-  const lanes = [Promise.resolve(), Promise.resolve()];
+  const inTurn = createUploadQueue();
 
   const items = () => store.getState().items;
+  const order = () => items().map(({ id }) => id);
   const roomFor = (kind: MediaKind) => MEDIA_LIMITS[kind].count - items().filter((item) => item.kind === kind).length;
   const update = (id: string, changes: Partial<TrayItem>) =>
     store.setState({ items: items().map((item) => (item.id === id ? { ...item, ...changes } : item)) });
@@ -51,16 +61,12 @@ export function createMediaTray(
 
   async function send(id: string) {
     const job = unsent.get(id);
-    if (!job) return;
+    if (!job || job.stop.signal.aborted) return;
     try {
       job.prepared ??= await prepareFile(job.file);
+      if (job.stop.signal.aborted) return;
       await ensureDraft();
-      const position = String(
-        Math.max(
-          0,
-          items().findIndex((item) => item.id === id),
-        ),
-      );
+      const position = String(Math.max(0, order().indexOf(id)));
       const media = await uploadFile<MediaItem>(services, '/media', {
         method: 'POST',
         fields: { id, listingId, kind: job.file.kind, position },
@@ -73,44 +79,76 @@ export function createMediaTray(
       changed();
     } catch (error) {
       if (job.stop.signal.aborted) return;
-      report(messageOf(error), job.file.name);
-      if (!isFinalRefusal(error)) return update(id, { state: 'failed' });
-      unsent.delete(id);
-      drop(id);
+      if (isFinalRefusal(error)) {
+        report(error.message, job.file.name);
+        unsent.delete(id);
+        return drop(id);
+      }
+      report(messageOf(error));
+      update(id, { state: 'failed' });
+      // Uploads bypass the watch on the connection, which must see it go in order to see it return.
+      await services.network.check();
     }
   }
 
   function enqueue(id: string) {
     update(id, { state: 'sending', progress: 0 });
-    lanes.push(lanes.shift()!.then(() => send(id)));
+    inTurn(() => send(id));
+  }
+
+  function take(id: string, file: PickedFile) {
+    const { kind, uri } = file;
+    unsent.set(id, { file, stop: new AbortController() });
+    store.setState({
+      items: [...items(), { id, kind, previewUri: kind === 'photo' ? uri : undefined, state: 'sending' }],
+    });
+    enqueue(id);
+  }
+
+  function retry(id: string) {
+    store.setState({ problems: [] });
+    enqueue(id);
   }
 
   return {
     store,
     roomFor,
     report,
+    retry,
+    order,
+
+    /** Retries failed uploads whenever the connection returns. The function that it gives stops every upload. */
+    open() {
+      const stopWatching = services.network.store.subscribe(({ offline }) => {
+        if (!offline) items().forEach(({ id, state }) => state === 'failed' && retry(id));
+      });
+      return () => {
+        stopWatching();
+        unsent.forEach(({ stop }) => stop.abort());
+      };
+    },
+
+    unsaved: (): UnsavedMedia => ({
+      files: [...unsent].map(([id, { file }]) => [id, file]),
+      order: order(),
+      reordered: store.getState().reordered,
+    }),
+
+    resume({ files, order: wanted, reordered }: UnsavedMedia) {
+      for (const [id, file] of files) if (!order().includes(id)) take(id, file);
+      const place = ({ id }: TrayItem) => (wanted.includes(id) ? wanted.indexOf(id) : wanted.length);
+      store.setState({ items: [...items()].sort((a, b) => place(a) - place(b)), reordered });
+    },
 
     add(files: PickedFile[]) {
       store.setState({ problems: [] });
       for (const file of files) {
-        const { kind, uri, name } = file;
+        const { kind, name } = file;
         const fault = faultOf(file);
         if (fault) report(fault, name);
         else if (roomFor(kind) <= 0) report(`A listing can have at most ${MEDIA_LIMITS[kind].count} ${kind}s`);
-        else {
-          const id = randomUUID();
-          unsent.set(id, { file, stop: new AbortController() });
-          store.setState({
-            items: [...items(), { id, kind, previewUri: kind === 'photo' ? uri : undefined, state: 'sending' }],
-          });
-          enqueue(id);
-        }
+        else take(randomUUID(), file);
       }
-    },
-
-    retry(id: string) {
-      store.setState({ problems: [] });
-      enqueue(id);
     },
 
     async remove(id: string) {
@@ -138,7 +176,7 @@ export function createMediaTray(
     /** Leaves out whatever another device has deleted meanwhile, which the server would refuse. */
     async storedOrder() {
       const { media = [] } = await services.api.get<{ media?: MediaItem[] }>(`/listings/${listingId}`);
-      return items().flatMap(({ id }) => (media.some((item) => item.id === id) ? id : []));
+      return order().filter((id) => media.some((item) => item.id === id));
     },
     orderSaved: () => store.setState({ reordered: false }),
   };
