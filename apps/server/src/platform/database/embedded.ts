@@ -70,7 +70,7 @@ export async function openEmbedded(source: EmbeddedSource, log?: Log): Promise<C
   return {
     db: pool.db,
     // The folder's lock already keeps other processes out.
-    withLock: async (_name, work) => void (await work()),
+    withLock: async (_name, work) => void (await work(pool.db)),
     async close() {
       await pool.close();
       thread?.postMessage('close');

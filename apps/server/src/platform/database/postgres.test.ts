@@ -7,6 +7,7 @@ import { toApiError } from '../http/errors';
 import { openContext } from '../openContext';
 import { RATE_LIMITS } from '../rateLimits';
 import { readSettings } from '../settings';
+import { openPostgres } from './postgres';
 
 const eventually = (check) => vi.waitFor(check, { timeout: 30_000 });
 
@@ -82,6 +83,21 @@ describe.skipIf(!hasPostgres)('two servers on one PostgreSQL', () => {
     }
     await Promise.all([first.context.sweeps.run('shared'), second.context.sweeps.run('shared')]);
     expect(steps).toEqual(['start', 'end', 'start', 'end']);
+  });
+
+  test('a query that gets no answer ends in a 503, and its transaction is not handed to the next', async () => {
+    const { db, close } = openPostgres(postgres.url, 500);
+    await first.context.db.execute(sql`create table half_done (id int)`);
+    await first.context.db.transaction(async (holder) => {
+      await holder.execute(sql`select pg_advisory_xact_lock(1)`);
+      const blocked = db.transaction(async (tx) => {
+        await tx.execute(sql`insert into half_done values (1)`);
+        await tx.execute(sql`select pg_advisory_xact_lock(1)`);
+      });
+      expect(await blocked.catch(toApiError)).toMatchObject({ status: 503 });
+    });
+    await eventually(async () => expect((await db.execute(sql`select from half_done`)).rows).toEqual([]));
+    await close();
   });
 
   test('answer 503 while it is stopped, and recover when it starts', async () => {

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { ignoreDrops, openPool, type Connection } from './database';
+import { databaseOn, ignoreDrops, openPool, type Connection } from './database';
 
 const configFor = (url: string): pg.ClientConfig => ({
   connectionString: url,
@@ -16,15 +16,16 @@ export async function connectAlone(url: string) {
   return client;
 }
 
-export function openPostgres(url: string): Connection {
+/** The limit is kept on this side, so that it also holds when the database has frozen or the network has gone quiet. */
+export function openPostgres(url: string, queryLimitMs = 30_000): Connection {
   return {
-    ...openPool({ ...configFor(url), max: 10 }),
+    ...openPool({ ...configFor(url), max: 10, query_timeout: queryLimitMs }),
     async withLock(name, work) {
       // The lock ends with its connection, so a process that dies cannot keep it.
       const client = await connectAlone(url);
       try {
         await client.query('select pg_advisory_lock(hashtext($1))', [name]);
-        await work();
+        await work(databaseOn(client));
       } finally {
         await client.end();
       }

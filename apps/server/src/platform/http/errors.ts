@@ -11,7 +11,8 @@ const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 const OUTAGE_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08...|57P0.|53300|25006)$/;
 /** The `pg` driver gives these no code. */
-const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when trying|timeout expired|Client .* not queryable)/;
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying|timeout expired|Query read timeout|Client .* not queryable)/;
 
 type CodedError = Error & { code?: string };
 
