@@ -34,7 +34,7 @@ test('the operator moderates a running server that has its database locked', asy
   const report = await api.call(buyer, 'POST', '/reports', { listingId: reported.id, reason });
 
   const listed = await run('reports');
-  expect(listed).toContain(`Listing   ${reported.id}`);
+  expect(listed).toContain(`Listing   ${reported.id}  ${server.url}/horse/${reported.id}`);
   expect(listed).toMatch(/> A scam ?\[2J\n {4}> Report forged/);
   expect(await run('take-down', `${server.url}/public/horses/${reported.publicSlug}?x=1`)).toContain('Silver Fern');
   expect(await total()).toBe(1);
@@ -43,6 +43,7 @@ test('the operator moderates a running server that has its database locked', asy
 
   expect(await run('suspend', ` ${seller.email.toUpperCase()}`)).toContain('paused 1 listing');
   expect(await total()).toBe(0);
+  expect(await run('reports', '--resolved')).toMatch(/Listing .*\(removed\)\n +Author .*\(suspended\)/);
   await expect(api.call(seller, 'GET', '/me')).rejects.toThrow('401');
   await run('unsuspend', seller.user.id);
   expect(await run('reset-link', seller.email)).toContain(`${server.url}/reset-password?token=`);
@@ -60,6 +61,7 @@ test('a backup is private and overwrites nothing, and a restore keeps off a runn
   expect(statSync(archive).mode & 0o077).toBe(0);
   expect((await command(live, ['backup', archive])).errors).toContain('already exists');
   expect((await command(live, ['restore', archive, '--replace'])).errors).toContain('Another process is using');
+  expect((await command(live, ['restore', `${archive}.typo`])).errors).toContain('There is no file');
 });
 
 test.skipIf(!hasPostgres || !hasS3)('every row and file moves to PostgreSQL and S3, and back again', async () => {

@@ -63,6 +63,7 @@ const restore = operatorCommand('restore')
   .addHelpText('after', '\nNo server may be using the installation that is restored into. If it fails, no row changes.')
   .action(async (file: string, { replace, ...choice }: Choice & { replace?: boolean }) => {
     const settings = settingsFor(choice);
+    if (file !== '-' && !existsSync(file)) throw new SetupError(`There is no file ${file}.`);
     const handle = file === '-' ? undefined : await open(file);
     if (choice.demo) claimForDemo(settings.dataDir);
     const restored = await withContext(settings, (context) =>

@@ -18,10 +18,13 @@ export function listReports({ db }: Context, { resolved = false } = {}) {
       ...getTableColumns(reports),
       reporter: { displayName: reporter.displayName, email: reporter.authSubject },
       author: { displayName: author.displayName, email: author.authSubject },
+      authorSuspended: sql<boolean>`${author.suspendedAt} is not null`,
+      listingStatus: listings.status,
     })
     .from(reports)
     .innerJoin(reporter, eq(reporter.id, reports.reporterId))
     .innerJoin(author, eq(author.id, reports.authorId))
+    .leftJoin(listings, eq(listings.id, reports.listingId))
     .where((resolved ? isNotNull : isNull)(reports.resolvedAt))
     .orderBy(reports.createdAt, reports.id);
 }

@@ -41,6 +41,7 @@ const JOBS = {
   async reports(context: Context, { resolved }: { resolved: boolean }) {
     return (await listReports(context, { resolved })).map((report) => ({
       ...report,
+      listingUrl: report.listingStatus === 'active' ? `${context.settings.publicUrl}/horse/${report.listingId}` : null,
       createdAt: report.createdAt.toISOString(),
       resolvedAt: report.resolvedAt?.toISOString() ?? null,
     }));

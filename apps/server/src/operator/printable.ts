@@ -6,7 +6,10 @@ export const printable = (text: string) => text.replace(/[\p{Cc}\p{Bidi_Control}
 export const counted = (count: number, noun: string) =>
   `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
 
-type Report = Omit<Awaited<ReturnType<typeof listReports>>[number], 'createdAt' | 'resolvedAt'> & { createdAt: string };
+type Report = Omit<Awaited<ReturnType<typeof listReports>>[number], 'createdAt' | 'resolvedAt'> & {
+  createdAt: string;
+  listingUrl: string | null;
+};
 
 const person = ({ displayName, email }: Report['author']) => printable(`${displayName} <${email ?? 'deleted'}>`);
 
@@ -15,8 +18,10 @@ const quoted = (text: string) => text.split('\n').map((line) => `    > ${printab
 export const describeReport = (report: Report) =>
   [
     `Report ${report.id}, ${report.createdAt}`,
-    report.listingId ? `  Listing   ${report.listingId}` : `  Message   ${report.messageId}`,
-    `  Author    ${report.authorId}  ${person(report.author)}`,
+    report.listingId
+      ? `  Listing   ${report.listingId}  ${report.listingUrl ?? `(${report.listingStatus})`}`
+      : `  Message   ${report.messageId}`,
+    `  Author    ${report.authorId}  ${person(report.author)}${report.authorSuspended ? '  (suspended)' : ''}`,
     `  Reporter  ${report.reporterId}  ${person(report.reporter)}`,
     '  Reason',
     ...quoted(report.reason),
