@@ -14,6 +14,10 @@ export async function signIn(context: Context, { email, password }: Credentials)
     .where(and(eq(users.authSubject, email), isNull(users.deletionRequestedAt)));
   const matches = await checkPassword(user?.passwordHash, password);
   if (!user || !matches) throw new ApiError(401, 'wrong_credentials', 'That email or password is not right');
-  if (user.suspendedAt) throw new ApiError(403, 'suspended', 'This account has been suspended');
+  if (user.suspendedAt) {
+    const { contactEmail } = context.settings;
+    const recourse = contactEmail ? `. To ask why, write to ${contactEmail}` : '';
+    throw new ApiError(403, 'suspended', `This account has been suspended${recourse}`);
+  }
   return startSession(context, user);
 }

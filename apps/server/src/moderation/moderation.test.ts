@@ -9,7 +9,7 @@ import { listReports, resolveReport, suspendAccount, takeDownListing, unsuspendA
 
 let server;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ env: { CONTACT_EMAIL: 'help@horses.example' } });
 });
 afterAll(() => server.close());
 
@@ -58,7 +58,10 @@ test('a suspension ends sign-ins and hides listings, and once it is lifted the s
   const socket = await connect(server, owner);
   expect(await suspendAccount(server.context, owner.id)).toBe(1);
   expect(await socket.closed).toBe(4401);
-  expect(await signInAgain(server, owner)).toMatchObject({ code: 'suspended' });
+  expect(await signInAgain(server, owner)).toMatchObject({
+    code: 'suspended',
+    message: expect.stringContaining('write to help@horses.example'),
+  });
   const alreadyAdmitted = changeListing(server.context, horse.id, owner.id, { status: 'active' });
   await expect(alreadyAdmitted).rejects.toMatchObject({ status: 401 });
   expect(await inBrowse(owner)).toBe(0);

@@ -43,6 +43,7 @@ const environment = z.object({
   S3_REGION: z.string().default('us-east-1'),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
+  CONTACT_EMAIL: z.email('must be an email address').optional(),
   PUSH_RELAY_URL: webUrl.optional(),
   IOS_APP_ID: z
     .string()
@@ -109,6 +110,7 @@ export function readSettings(given: Environment) {
         }
       : undefined,
     smtp: env.SMTP_URL ? { url: env.SMTP_URL, from: needed('MAIL_FROM', 'SMTP_URL') } : undefined,
+    contactEmail: env.CONTACT_EMAIL,
     pushRelayUrl: env.PUSH_RELAY_URL,
     iosAppId: env.IOS_APP_ID,
     androidPackage: env.ANDROID_PACKAGE,

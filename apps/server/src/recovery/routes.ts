@@ -18,7 +18,7 @@ const noContent = { 204: z.undefined() };
 export const recoveryRoutes: Feature = async (app, { context }) => {
   const { settings, limits, sweeps } = context;
   const mailer = settings.smtp && createResetMailer(context, settings.smtp);
-  const method = { byEmail: mailer !== undefined };
+  const method = { byEmail: mailer !== undefined, contactEmail: settings.contactEmail };
   app.addHook('onClose', async () => mailer?.finish());
   sweeps.register('expiredLinks', HOUR, () => forgetExpiredLinks(context));
 

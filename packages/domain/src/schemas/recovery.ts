@@ -9,6 +9,7 @@ export const passwordReset = z.object({ token: z.string('The link has no token')
 
 export const recoveryMethod = z.object({
   byEmail: z.boolean().describe('False where no mail server is set, and the operator issues each link'),
+  contactEmail: z.string().optional().describe('Where to ask the operator for one'),
 });
 
 export type PasswordChange = z.infer<typeof passwordChange>;
