@@ -12,7 +12,6 @@ import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
 import { EditSellerPageScreen } from '@/screens/EditSellerPageScreen';
 import { EnquireScreen } from '@/screens/EnquireScreen';
 import { ForgotPasswordScreen } from '@/screens/ForgotPasswordScreen';
-import { HorseScreen } from '@/screens/HorseScreen';
 import { InboxScreen } from '@/screens/InboxScreen';
 import { NotFoundScreen } from '@/screens/NotFoundScreen';
 import { OwnListingsScreen } from '@/screens/OwnListingsScreen';
@@ -43,7 +42,6 @@ export const laterCode = {
     EditSellerPage: EditSellerPageScreen,
     Enquire: EnquireScreen,
     ForgotPassword: ForgotPasswordScreen,
-    Horse: HorseScreen,
     Inbox: InboxScreen,
     NotFound: NotFoundScreen,
     MyListings: OwnListingsScreen,

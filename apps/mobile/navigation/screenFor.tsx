@@ -7,15 +7,20 @@ import { ErrorCard } from '@/components/ui/ErrorCard';
 import { LoadingRows } from '@/components/ui/Loading';
 import { useSessionStatus } from '@/hooks/useAccount';
 import { BrowseScreen } from '@/screens/BrowseScreen';
-import type { ScreenName } from '@/types/navigation';
+import { HorseScreen } from '@/screens/HorseScreen';
+import type { RouteProps, ScreenName } from '@/types/navigation';
 import { TAB_ROUTES, type RouteEntry } from './routes';
 import { useLaterCode } from './useLaterCode';
 
 type AnyScreen = ComponentType<object>;
 
+/** On the web a module runs when it is first used, and this keeps that from being at the start. */
+const FirstHorseScreen = (props: RouteProps<'Horse'>) => <HorseScreen {...props} />;
+
 /** The component for a route: its screen, once its code has arrived and any account that it needs is signed in. */
 export function screenFor(name: ScreenName, { title, gate }: RouteEntry): AnyScreen {
   if (name === 'Browse') return BrowseScreen as AnyScreen;
+  if (name === 'Horse') return FirstHorseScreen as AnyScreen;
   const Heading = name in TAB_ROUTES ? PageHeading : StackHeader;
 
   return function LaterScreen(props) {

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
+import { useLaterParts } from '@/components/useLaterParts';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
-import { ReportSheet } from './ReportSheet';
 
 export function ReportButton({ listingId }: { listingId: string }) {
   const requireAccount = useRequireAccount();
-  const [open, setOpen] = useState(false);
+  // Unset until it is first opened.
+  const [open, setOpen] = useState<boolean>();
+  const parts = useLaterParts(!!open);
   return (
     <>
       <Button
@@ -14,7 +16,9 @@ export function ReportButton({ listingId }: { listingId: string }) {
         label="Report this listing"
         onPress={() => requireAccount(() => setOpen(true), 'Sign in to report a listing.')}
       />
-      <ReportSheet target={{ listingId }} open={open} onClose={() => setOpen(false)} />
+      {parts && open !== undefined && (
+        <parts.ReportSheet target={{ listingId }} open={open} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }
