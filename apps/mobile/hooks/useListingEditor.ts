@@ -11,13 +11,8 @@ import { createPush } from '@/services/push/createPush';
 import { showToast } from '@/services/toasts';
 import { createMediaTray } from '@/services/uploads/createMediaTray';
 import { showFaults, showServerError } from '@/services/api/showServerError';
-import {
-  listingFormSchema,
-  typedListingOf,
-  withoutHidden,
-  type ReadListing,
-  type TypedListing,
-} from '@/utils/listingForm';
+import { listingFormSchema, type ReadListing, type TypedListing } from '@/utils/listingForm';
+import { typedListingOf, withoutHidden } from '@/utils/typedListing';
 import { useGo, useGoBack } from './useGo';
 import { useKeptTyping } from './useKeptTyping';
 import { useKeptWork } from './useKeptWork';

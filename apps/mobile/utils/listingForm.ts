@@ -1,8 +1,8 @@
 import { readBirthYear } from '@horse-marketplace/domain/age';
 import { readHeight } from '@horse-marketplace/domain/height';
-import { formatPrice, readPrice } from '@horse-marketplace/domain/price';
+import { readPrice } from '@horse-marketplace/domain/price';
 import { accepted, type Reading } from '@horse-marketplace/domain/reading';
-import { listingFields, type OwnListing } from '@horse-marketplace/domain/schemas/listings';
+import { listingFields } from '@horse-marketplace/domain/schemas/listings';
 import * as z from 'zod';
 
 const rules = listingFields.required().shape;
@@ -39,23 +39,3 @@ export const listingFormSchema = (now: Date, storedYear?: number | null) =>
 
 export type TypedListing = z.input<ReturnType<typeof listingFormSchema>>;
 export type ReadListing = z.output<ReturnType<typeof listingFormSchema>>;
-
-/** The box that sale or loan hides keeps its text, in case of a change of mind, but is neither checked nor sent. */
-export const withoutHidden = (typed: TypedListing): TypedListing =>
-  typed.type === 'loan' ? { ...typed, pricePence: '' } : { ...typed, loanTerms: '' };
-
-export const typedListingOf = (listing: Partial<OwnListing>): TypedListing => ({
-  type: listing.type ?? 'sale',
-  name: listing.name ?? '',
-  breed: listing.breed ?? null,
-  disciplines: listing.disciplines ?? [],
-  birthYear: String(listing.birthYear ?? ''),
-  heightHands: listing.heightHands?.toFixed(1) ?? '',
-  sex: listing.sex ?? null,
-  colour: listing.colour ?? '',
-  pricePence: listing.pricePence ? formatPrice(listing.pricePence) : '',
-  loanTerms: listing.loanTerms ?? '',
-  county: listing.county ?? null,
-  description: listing.description ?? '',
-  traits: listing.traits ?? [],
-});
