@@ -95,6 +95,29 @@ test('columns play one video at a time, step through photos, swap, and are share
   await expect(page.locator('video')).toHaveCount(0);
 });
 
+test('a slow video shows that it is loading, and it and a photo recover from a drop-out', async ({ page, context }) => {
+  const { cardUrl, thumbUrl } = horses[2].cover;
+  const isPicture = ({ href }) => [cardUrl, thumbUrl].includes(href);
+  const picture = page.locator(`img[src="${cardUrl}"], img[src="${thumbUrl}"]`).last();
+  await context.route(isPicture, (route) => route.abort());
+  await page.reload();
+
+  let drop;
+  const dropped = new Promise((resolve) => (drop = resolve));
+  await context.route('**/*.mp4', (route) => dropped.then(() => route.abort()), { times: 1 });
+  await button(page, 'Play video of Silver Fern').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading video of Silver Fern' })).toBeVisible();
+  await context.setOffline(true);
+  drop();
+  await expect(page.getByText('Videos need a connection')).toBeVisible();
+  await expect(picture).toHaveJSProperty('naturalWidth', 0);
+  await context.unroute(isPicture);
+  await context.setOffline(false);
+  await expect.poll(() => playingVideos(page)).toBe(1);
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(picture).not.toHaveJSProperty('naturalWidth', 0);
+});
+
 test('at 200% text no price or title breaks across lines, and Account stays in reach', async ({ page, context }) => {
   const browser = await context.newCDPSession(page);
   await browser.send('Page.enable');

@@ -1,15 +1,18 @@
 import { Image } from 'expo-image';
 import { motion } from '@/constants/metrics';
 import { useLessMotion } from '@/hooks/useLessMotion';
+import { useReload } from '@/hooks/useReload';
 import { useColours } from '@/hooks/useTheme';
 import type { PhotoProps } from './photoProps';
 
 /** Fades in over its blurred preview. */
-export function Photo({ uri, thumbhash, alt = '', style, ...rest }: PhotoProps) {
+export function Photo({ uri, thumbhash, alt = '', style, onError, ...rest }: PhotoProps) {
   const { block } = useColours();
   const still = useLessMotion();
+  const { attempt, fail } = useReload();
   return (
     <Image
+      key={attempt}
       source={uri ? { uri } : null}
       recyclingKey={uri}
       placeholder={thumbhash ? { thumbhash } : null}
@@ -18,6 +21,10 @@ export function Photo({ uri, thumbhash, alt = '', style, ...rest }: PhotoProps) 
       accessible={alt !== ''}
       accessibilityLabel={alt}
       style={[{ backgroundColor: block }, style]}
+      onError={() => {
+        fail();
+        onError?.();
+      }}
       {...rest}
     />
   );

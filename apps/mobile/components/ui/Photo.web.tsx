@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { thumbHashToDataURL } from 'thumbhash';
 import { motion } from '@/constants/metrics';
 import { useLessMotion } from '@/hooks/useLessMotion';
+import { useReload } from '@/hooks/useReload';
 import { themedStyles } from '@/hooks/useTheme';
 import type { PhotoProps } from './photoProps';
 
@@ -13,6 +14,7 @@ const FILL = { position: 'absolute', width: '100%', height: '100%', zIndex: -1 }
 
 function Picture({ uri, thumbhash, alt = '', contentFit = 'cover', onError }: PhotoProps & { uri: string }) {
   const still = useLessMotion();
+  const { attempt, fail } = useReload();
   const preview = useRef<HTMLDivElement>(null);
   const image = useRef<HTMLImageElement>(null);
 
@@ -30,6 +32,7 @@ function Picture({ uri, thumbhash, alt = '', contentFit = 'cover', onError }: Ph
     <>
       {!!thumbhash && <div ref={preview} style={FILL} />}
       <img
+        key={attempt}
         ref={image}
         src={uri}
         alt={alt}
@@ -37,7 +40,10 @@ function Picture({ uri, thumbhash, alt = '', contentFit = 'cover', onError }: Ph
         draggable={false}
         style={{ ...FILL, objectFit: contentFit, opacity: 0, transition: `opacity ${still ? 0 : motion.quick}ms` }}
         onLoad={({ currentTarget }) => (currentTarget.style.opacity = '1')}
-        onError={onError}
+        onError={() => {
+          fail();
+          onError?.();
+        }}
       />
     </>
   );

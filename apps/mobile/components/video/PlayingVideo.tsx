@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { DiscButton } from '@/components/ui/DiscButton';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/metrics';
 import { useOffline } from '@/hooks/useOffline';
-import { themedStyles } from '@/hooks/useTheme';
+import { useReload } from '@/hooks/useReload';
+import { themedStyles, useColours } from '@/hooks/useTheme';
 import type { SurfaceHandle } from './surfaceProps';
 import { VideoSurface } from './VideoSurface';
 
@@ -20,8 +21,10 @@ export function PlayingVideo({ url, label, onStop }: Props) {
   const styles = useStyles();
   const offline = useOffline();
   const surface = useRef<SurfaceHandle>(null);
-  const [failure, setFailure] = useState<string>();
-  const onFail = () => setFailure(offline ? 'Videos need a connection' : "This device can't play this video");
+  const { white } = useColours();
+  const { attempt, failed, gaveUp, fail } = useReload();
+  const [waiting, setWaiting] = useState(true);
+  const failure = failed && offline ? 'Videos need a connection' : gaveUp && "This device can't play this video";
   return (
     <View style={[StyleSheet.absoluteFill, styles.stage]}>
       {failure ? (
@@ -29,7 +32,19 @@ export function PlayingVideo({ url, label, onStop }: Props) {
           {failure}
         </Text>
       ) : (
-        <VideoSurface ref={surface} url={url} label={label} controls={!onStop} onEnd={onStop} onFail={onFail} />
+        <VideoSurface
+          key={attempt}
+          ref={surface}
+          url={url}
+          label={label}
+          controls={!onStop}
+          onEnd={onStop}
+          onFail={fail}
+          onWaiting={setWaiting}
+        />
+      )}
+      {onStop && waiting && !failure && (
+        <ActivityIndicator aria-label={`Loading ${label}`} color={white} style={styles.spinner} />
       )}
       {onStop && (
         <DiscButton icon="pause" label={`Stop ${label}`} variant="onPhoto" style={styles.stop} onPress={onStop} />
@@ -50,6 +65,7 @@ export function PlayingVideo({ url, label, onStop }: Props) {
 const useStyles = themedStyles((colours) => ({
   stage: { justifyContent: 'center', backgroundColor: colours.nav },
   failure: { paddingHorizontal: space.sm, paddingBottom: space.xxl },
+  spinner: { marginBottom: space.lg },
   stop: { position: 'absolute', left: space.xs, bottom: space.xs },
   expand: { position: 'absolute', right: space.xs, bottom: space.xs },
 }));

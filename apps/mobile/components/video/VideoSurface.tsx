@@ -4,12 +4,14 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SurfaceProps } from './surfaceProps';
 
-export function VideoSurface({ url, label, controls, onEnd, onFail, ref }: SurfaceProps) {
+export function VideoSurface({ url, label, controls, onEnd, onFail, onWaiting, ref }: SurfaceProps) {
   const view = useRef<VideoView>(null);
   const [fullscreen, setFullscreen] = useState(false);
   const player = useVideoPlayer(url);
   useEffect(() => player.play(), [player]);
-  useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onFail());
+  useEventListener(player, 'statusChange', ({ status }) =>
+    status === 'error' ? onFail() : onWaiting(status === 'loading'),
+  );
   useEventListener(player, 'playToEnd', () => !fullscreen && onEnd?.());
   useImperativeHandle(ref, () => ({ enterFullscreen: () => void view.current?.enterFullscreen() }));
   return (

@@ -5,7 +5,7 @@ import type { SurfaceProps } from './surfaceProps';
 type Video = HTMLVideoElement & { webkitEnterFullscreen?: () => void };
 
 /** The browser's own element: expo-video leaves the promise of a refused or interrupted `play()` unhandled. */
-export function VideoSurface({ url, label, controls, onEnd, onFail, ref }: SurfaceProps) {
+export function VideoSurface({ url, label, controls, onEnd, onFail, onWaiting, ref }: SurfaceProps) {
   const video = useRef<Video>(null);
   useImperativeHandle(ref, () => ({
     enterFullscreen() {
@@ -22,6 +22,10 @@ export function VideoSurface({ url, label, controls, onEnd, onFail, ref }: Surfa
       playsInline
       controls={controls}
       onError={onFail}
+      onLoadStart={() => onWaiting(true)}
+      onWaiting={() => onWaiting(true)}
+      onCanPlay={() => onWaiting(false)}
+      onPlaying={() => onWaiting(false)}
       // A browser that knows the sound's format but not the picture's would play over a black box.
       onLoadedData={({ currentTarget }) => currentTarget.videoWidth === 0 && onFail()}
       onEnded={() => !document.fullscreenElement && onEnd?.()}

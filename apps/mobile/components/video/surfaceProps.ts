@@ -12,5 +12,7 @@ export interface SurfaceProps {
   controls: boolean;
   onEnd?: () => void;
   onFail: () => void;
+  /** Says whether the picture is held up for want of data. */
+  onWaiting: (waiting: boolean) => void;
   ref?: Ref<SurfaceHandle>;
 }
