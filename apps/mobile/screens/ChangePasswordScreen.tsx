@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { passwordChange } from '@horse-marketplace/domain/schemas/recovery';
 import { useForm } from 'react-hook-form';
-import { CURRENT_PASSWORD_FIELD, NEW_PASSWORD_FIELD } from '@/components/forms/fieldKinds';
+import { CURRENT_PASSWORD_FIELD } from '@/components/forms/fieldKinds';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { NewPasswordField } from '@/components/forms/NewPasswordField';
 import { ShortForm } from '@/components/forms/ShortForm';
 import { StackHeader } from '@/components/layout/headings';
 import { Page } from '@/components/layout/Page';
@@ -36,14 +37,7 @@ export function ChangePasswordScreen() {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
-        <FormTextField
-          {...NEW_PASSWORD_FIELD}
-          control={form.control}
-          name="newPassword"
-          label="New password"
-          enterKeyHint="go"
-          onSubmitEditing={submission.submit}
-        />
+        <NewPasswordField control={form.control} name="newPassword" onSubmit={submission.submit} />
       </ShortForm>
     </Page>
   );

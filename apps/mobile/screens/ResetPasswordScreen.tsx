@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { passwordReset, RESET_LINK_MINUTES } from '@horse-marketplace/domain/schemas/recovery';
 import { useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
-import { NEW_PASSWORD_FIELD } from '@/components/forms/fieldKinds';
-import { FormTextField } from '@/components/forms/FormTextField';
+import { NewPasswordField } from '@/components/forms/NewPasswordField';
 import { ShortForm } from '@/components/forms/ShortForm';
 import { StackHeader } from '@/components/layout/headings';
 import { Page } from '@/components/layout/Page';
@@ -44,14 +43,7 @@ function NewPasswordForm({ token }: { token: string }) {
 
   return (
     <ShortForm label="Set new password" submission={submission}>
-      <FormTextField
-        {...NEW_PASSWORD_FIELD}
-        control={form.control}
-        name="newPassword"
-        label="New password"
-        enterKeyHint="go"
-        onSubmitEditing={submission.submit}
-      />
+      <NewPasswordField control={form.control} name="newPassword" onSubmit={submission.submit} />
     </ShortForm>
   );
 }
