@@ -31,7 +31,7 @@ test('Acceptance check 10: the shared link shows the cover, price and 3 photos, 
 
 test('a profile opens from what the card knows, shows photos whole, and stops its video', async ({ page, market }) => {
   const seller = await market.signUp();
-  const { id } = await market.publish(seller, { traits: ['hacksAlone'] });
+  const { id } = await market.publish(seller, { traits: ['hacksAlone'], disciplines: ['allRounder', 'showJumping'] });
   await addVideo(market, seller, id);
   await page.goto('/');
 
@@ -44,6 +44,10 @@ test('a profile opens from what the card knows, shows photos whole, and stops it
   release();
   await expect(page.getByText('Hacks alone')).toBeVisible();
   await expectAccessible(page);
+  const [colour, discipline] = await Promise.all(
+    ['Colour', 'Discipline'].map((label) => page.getByText(label, { exact: true }).boundingBox()),
+  );
+  expect(discipline.y).toBe(colour.y);
 
   await page.getByRole('button', { name: 'Open photo 1 of Silver Fern' }).click();
   await expect(page.getByRole('img', { name: 'Silver Fern, photo 1 of 1' })).toHaveCSS('object-fit', 'contain');

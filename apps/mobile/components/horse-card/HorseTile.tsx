@@ -13,6 +13,7 @@ import { Link } from '@/components/ui/Link';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/metrics';
 import { useHomeCounty } from '@/hooks/useHomeCounty';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useSeen } from '@/hooks/useSeen';
 import { useServices } from '@/hooks/useServices';
 import { themedStyles } from '@/hooks/useTheme';
@@ -30,6 +31,7 @@ export const HorseTile = memo(function HorseTile({ horse, compact }: Props) {
   const styles = useStyles();
   const now = new Date(useServices().clock.now());
   const { homeCounty } = useHomeCounty();
+  const largeText = useLargeText();
   const flags = flagsOf(horse, useSeen(horse.id), now);
 
   const price = priceOrLoan(horse.pricePence);
@@ -43,7 +45,7 @@ export const HorseTile = memo(function HorseTile({ horse, compact }: Props) {
       <Link to={{ screen: 'Horse', params: { id: horse.id } }} aria-label={spoken.join(', ')} style={styles.link}>
         <TilePhoto horse={horse} flags={flags} compact={compact} />
         <View style={styles.words}>
-          <View style={compact ? undefined : styles.headline}>
+          <View style={compact || largeText ? undefined : styles.headline}>
             <Text variant={compact ? 'body' : 'subheading'} weight="medium" numberOfLines={2} style={styles.shrinks}>
               {horse.name}
             </Text>
@@ -81,7 +83,12 @@ export const HorseTile = memo(function HorseTile({ horse, compact }: Props) {
 });
 
 const useStyles = themedStyles((colours) => ({
-  link: { gap: space.sm, borderTopLeftRadius: radius.photo, borderTopRightRadius: radius.photo },
+  link: {
+    gap: space.sm,
+    borderRadius: radius.tick,
+    borderTopLeftRadius: radius.photo,
+    borderTopRightRadius: radius.photo,
+  },
   words: { gap: space.xs, paddingHorizontal: space.xs },
   headline: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: space.md },
   shrinks: { flexShrink: 1 },

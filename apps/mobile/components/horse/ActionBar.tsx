@@ -1,8 +1,9 @@
 import { priceOrLoan } from '@horse-marketplace/domain/price';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormFooter } from '@/components/ui/FormFooter';
 import { Text } from '@/components/ui/Text';
+import { useCramped } from '@/hooks/useCramped';
 import type { ShownHorse } from '@/hooks/useHorse';
 import { useMessageOwner } from '@/hooks/useMessageOwner';
 
@@ -20,11 +21,17 @@ export function MainAction({ horse, mine }: Props) {
   );
 }
 
-export const ActionBar = (props: Props) => (
-  <FormFooter style={styles.bar}>
-    <Text variant="title">{priceOrLoan(props.horse.pricePence)}</Text>
-    <MainAction {...props} />
-  </FormFooter>
-);
+export function ActionBar(props: Props) {
+  // The price would take a line of its own from the profile, which shows it anyway.
+  const cramped = useCramped();
+  return (
+    <FormFooter style={styles.bar}>
+      {!cramped && <Text variant="title">{priceOrLoan(props.horse.pricePence)}</Text>}
+      <View style={cramped && styles.fill}>
+        <MainAction {...props} />
+      </View>
+    </FormFooter>
+  );
+}
 
-const styles = StyleSheet.create({ bar: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ bar: { justifyContent: 'space-between' }, fill: { flex: 1 } });

@@ -8,6 +8,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/metrics';
 import type { ShownHorse } from '@/hooks/useHorse';
+import { useLargeText } from '@/hooks/useLargeText';
 import type { IconName } from '@/types/icons';
 
 export function FactGrid({ horse, now }: { horse: ShownHorse; now: Date }) {
@@ -19,13 +20,16 @@ export function FactGrid({ horse, now }: { horse: ShownHorse; now: Date }) {
     ['color-palette-outline', 'Colour', horse.colour],
     ['trophy-outline', 'Discipline', horse.disciplines?.map((discipline) => DISCIPLINE_NAMES[discipline]).join(', ')],
   ];
+  const largeText = useLargeText();
   return (
     <Panel style={styles.grid}>
       {facts.map(
         ([icon, label, value]) =>
           value && (
-            <View key={label} accessible style={styles.fact}>
-              <Icon name={icon} size="sm" colour="muted" />
+            <View key={label} accessible style={[styles.fact, largeText && styles.wholeRow]}>
+              <View style={styles.icon}>
+                <Icon name={icon} size="sm" colour="muted" />
+              </View>
               <View style={styles.words}>
                 <Text variant="small" colour="muted">
                   {label}
@@ -41,14 +45,14 @@ export function FactGrid({ horse, now }: { horse: ShownHorse; now: Date }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0 },
-  // A fact too long for half of the row takes all of it, so that large text breaks no word.
   fact: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: space.sm,
-    minWidth: '50%',
+    width: '50%',
     paddingRight: space.xs,
-    maxWidth: '100%',
   },
+  wholeRow: { width: '100%' },
+  icon: { paddingTop: space.md },
   words: { flexShrink: 1 },
 });

@@ -21,7 +21,8 @@ export function HorseSummary({ horse, now }: { horse: ShownHorse; now: Date }) {
         <Text variant="title">{priceOrLoan(pricePence)}</Text>
         {!!reducedByPence && <Tag tone="good" label={`Reduced by ${formatPrice(reducedByPence)}`} />}
       </View>
-      <Text colour="muted">{`${place} · Listed ${timeListed(publishedAt, now).toLowerCase()}`}</Text>
+      <Text colour="muted">{place}</Text>
+      <Text variant="small" colour="muted">{`Listed ${timeListed(publishedAt, now).toLowerCase()}`}</Text>
     </View>
   );
 }

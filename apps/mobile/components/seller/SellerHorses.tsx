@@ -6,6 +6,7 @@ import { NotLoaded } from '@/components/ui/NotLoaded';
 import { RowList } from '@/components/ui/RowList';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/metrics';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useSearchResults } from '@/hooks/useSearchResults';
 import { useWidthClass } from '@/hooks/useWidthClass';
 import { countHorses } from '@/utils/searchWording';
@@ -15,20 +16,22 @@ const HALF_GAP = space.md / 2;
 
 export function SellerHorses({ seller }: { seller: Seller }) {
   const { columns, compact, gutter } = useWidthClass();
+  const largeText = useLargeText();
+  const across = largeText ? columns : columns + 1;
   const { bottom } = useSafeAreaInsets();
   const { horses, summary, status, more, loadMore, retryMore, refresh } = useSearchResults({ sellerId: seller.id });
   // A phone's list sizes its own cells.
-  const cellWidth = Platform.OS === 'web' && { width: `${100 / (columns + 1)}%` as const };
+  const cellWidth = Platform.OS === 'web' && { width: `${100 / across}%` as const };
   const waiting = status === 'ready' ? more : status;
   return (
     <RowList
       data={horses}
-      key={columns}
-      numColumns={columns + 1}
+      key={across}
+      numColumns={across}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={[styles.cell, cellWidth]}>
-          <HorseTile horse={item} compact={compact} />
+          <HorseTile horse={item} compact={compact && !largeText} />
         </View>
       )}
       onEndReached={loadMore}

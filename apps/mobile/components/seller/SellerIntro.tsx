@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/metrics';
+import { useCramped } from '@/hooks/useCramped';
 
 export function NameAndAvatar({
   name,
@@ -16,10 +17,11 @@ export function NameAndAvatar({
   avatarUrl: string | null;
   detail?: string | null;
 }) {
+  const cramped = useCramped();
   return (
-    <View style={styles.row}>
+    <View style={cramped ? styles.stack : styles.row}>
       <Avatar name={name} uri={avatarUrl} size={space.vast} />
-      <View style={styles.words}>
+      <View style={!cramped && styles.words}>
         <Text variant="heading" heading={2}>
           {name}
         </Text>
@@ -55,6 +57,7 @@ export const SellerIntro = ({ seller: { displayName, avatarUrl, county, about, y
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  stack: { gap: space.sm },
   words: { flex: 1 },
   youtube: { alignSelf: 'flex-start' },
 });

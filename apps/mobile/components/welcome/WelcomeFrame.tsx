@@ -6,6 +6,7 @@ import { FormScroll } from '@/components/ui/FormScroll';
 import { Text } from '@/components/ui/Text';
 import { maxWidth, radius, shadow, space } from '@/constants/metrics';
 import { PRODUCT_NAME } from '@/constants/product';
+import { useCramped } from '@/hooks/useCramped';
 import { themedStyles, useScheme } from '@/hooks/useTheme';
 import { useWidthClass } from '@/hooks/useWidthClass';
 import { paddockPicture } from './paddockPicture';
@@ -15,6 +16,8 @@ export function WelcomeFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const scheme = useScheme();
   const { wide } = useWidthClass();
+  // Large text would run the name over the horses.
+  const cramped = useCramped();
   const { top } = useSafeAreaInsets();
   const picture = useMemo(() => paddockPicture(scheme), [scheme]);
   return (
@@ -26,7 +29,7 @@ export function WelcomeFrame({ children }: { children: ReactNode }) {
         style={StyleSheet.absoluteFill}
       />
       <FormScroll contentContainerStyle={[styles.content, { paddingTop: top + space.lg }]}>
-        {!wide && (
+        {!wide && !cramped && (
           <Text variant="heading" weight="bold">
             {PRODUCT_NAME}
           </Text>

@@ -39,6 +39,7 @@ a:active { transform: scale(0.97) }
 .notice h1 { font-size: 1.25rem; text-wrap: balance }
 .notice p { margin-bottom: 8px; color: var(--soft) }
 .notice svg { width: 64px; height: 64px; padding: 18px; border-radius: 50%; background: var(--tint) }
+@media (max-width: 18em), (max-height: 30em) { .actions { position: static } }
 @media (min-width: 900px) {
   .horse { grid-template-columns: minmax(0, 1fr) 380px; align-content: center; gap: 16px 32px;
     max-width: 1200px; min-height: 100vh; padding: 32px }
