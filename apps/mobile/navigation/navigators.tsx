@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Dock } from '@/components/layout/Dock';
 import { TopNavigation } from '@/components/layout/TopNavigation';
 import { useWidthClass } from '@/hooks/useWidthClass';
@@ -24,6 +25,8 @@ const screensOf = <Name extends ScreenName>(routes: Record<Name, RouteEntry>) =>
 const TAB_SCREENS = screensOf(TAB_ROUTES);
 const STACK_SCREENS = screensOf(STACK_ROUTES);
 const NO_HEADER = { headerShown: false };
+/** On the web the dock comes first, since Tab would never get past an endless list. It still draws itself last. */
+const TAB_OPTIONS = { ...NO_HEADER, tabBarPosition: Platform.OS === 'web' ? 'top' : 'bottom' } as const;
 
 /** Another horse or conversation gets a screen of its own, and does not take over the one that is open. */
 const subjectOf = ({ params }: { params?: object }) => {
@@ -40,7 +43,7 @@ function drawDock({ state, navigation }: BottomTabBarProps) {
 
 function Tabs() {
   return (
-    <Tab.Navigator tabBar={drawDock} screenOptions={NO_HEADER}>
+    <Tab.Navigator tabBar={drawDock} screenOptions={TAB_OPTIONS}>
       {TAB_SCREENS.map((screen) => (
         <Tab.Screen key={screen.name} {...screen} />
       ))}

@@ -36,11 +36,19 @@
         scrollbar-width: thin;
       }
       /* This pink keeps a contrast of 3 on the page, on cards and on the navigation, in both schemes. */
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #f34770;
         outline-offset: 2px;
+        scroll-margin: 8px;
       }
-      /* A text input's frame shows its focus. */
+      video:focus-visible {
+        outline-offset: -3px;
+      }
+      input {
+        text-overflow: ellipsis;
+      }
+      /* A text input's frame shows its focus, and a landing is not a control. */
+      [data-landing],
       input:focus-visible,
       textarea:focus-visible {
         outline: none;

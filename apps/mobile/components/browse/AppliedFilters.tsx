@@ -44,6 +44,6 @@ export function AppliedFilters({ search, edit }: SearchProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs / 2 },
+  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   wrapping: { flexWrap: 'wrap' },
 });

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
+import { FOCUS_LANDING } from '@/components/ui/focusStyles';
 import { Loading, LoadingBlock } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
 import { useLaterParts } from '@/components/useLaterParts';
@@ -14,6 +15,7 @@ import { MarketSwitch } from './MarketSwitch';
 import { OpenFiltersButton } from './OpenFiltersButton';
 import { ResultsList } from './ResultsList';
 import type { SearchProps } from './searchProps';
+import { SkipToResults } from './SkipToResults';
 
 const FILTER_COLUMN_WIDTH = 300;
 
@@ -43,11 +45,13 @@ function BesideFilters(props: SearchProps) {
   const results = useSearchResults(props.search);
   // The column's code waits for the first horses, so that it never delays them.
   const parts = useLaterParts(results.status !== 'loading');
+  const beside = useRef<View>(null);
   return (
     <View style={styles.sideBySide}>
       <Text heading={1} style={styles.unseen}>
         Browse horses and ponies
       </Text>
+      <SkipToResults results={beside} />
       <View style={styles.filters}>
         {parts ? (
           <parts.FilterColumn search={props.search} onChange={(search) => props.edit(() => search)} />
@@ -59,7 +63,7 @@ function BesideFilters(props: SearchProps) {
           </Loading>
         )}
       </View>
-      <View style={styles.clipped}>
+      <View ref={beside} {...FOCUS_LANDING} style={styles.clipped}>
         <View style={styles.controls}>
           <View style={styles.field}>
             <KeywordField {...props} />

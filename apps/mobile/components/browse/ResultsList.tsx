@@ -2,6 +2,8 @@ import type { HorseCard } from '@horse-marketplace/domain/schemas/listings';
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { coveredBy } from '@/components/ui/focusStyles';
+import { useLargeText } from '@/hooks/useLargeText';
 import type { Results } from '@/hooks/useSearchResults';
 import { useServices } from '@/hooks/useServices';
 import { useWidthClass } from '@/hooks/useWidthClass';
@@ -35,7 +37,9 @@ const keyOf = (row: HorseCard[]) => row[0]!.id;
 export function ResultsList({ topInset = 0, onScroll, ...props }: Props) {
   const { search, results } = props;
   const { network } = useServices();
-  const columns = Math.min(useWidthClass().columns, useWindowDimensions().width < ROOM_FOR_THREE ? 2 : 3);
+  const largeText = useLargeText();
+  const tight = useWindowDimensions().width < ROOM_FOR_THREE || largeText;
+  const columns = Math.min(useWidthClass().columns, tight ? 2 : 3);
   const rows = useMemo(() => inRows(results.horses, columns), [results.horses, columns]);
   const drawRow = useCallback(
     ({ item }: { item: HorseCard[] }) => <CardRow horses={item} columns={columns} />,
@@ -62,6 +66,7 @@ export function ResultsList({ topInset = 0, onScroll, ...props }: Props) {
   return (
     <RowList
       ref={list}
+      style={coveredBy({ top: topInset })}
       data={rows}
       keyExtractor={keyOf}
       renderItem={drawRow}

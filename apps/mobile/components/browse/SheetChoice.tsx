@@ -2,11 +2,12 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChoiceList, SHORT_LIST } from '@/components/ui/ChoiceList';
+import { INNER_RING } from '@/components/ui/focusStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { size, space } from '@/constants/metrics';
+import { radius, size, space } from '@/constants/metrics';
 import type { IconName } from '@/types/icons';
 import type { Choice } from '@/utils/choiceGroups';
 
@@ -73,5 +74,15 @@ export function SheetChoice<Value extends string>(props: Props<Value>) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.target, maxWidth: '100%' },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.target,
+    maxWidth: '100%',
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+    ...INNER_RING,
+  },
 });

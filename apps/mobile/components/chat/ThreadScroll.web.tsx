@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
-import { ScrollView, StyleSheet, type NativeScrollEvent, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
+import { INNER_RING } from '@/components/ui/focusStyles';
 import { space } from '@/constants/metrics';
 import type { ThreadScrollProps } from './ThreadScroll';
 
@@ -34,6 +35,6 @@ export function ThreadScroll({ rows, top, onNearTop, ref }: ThreadScrollProps) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexDirection: 'column-reverse', flexBasis: 0, outlineOffset: -2 } as ViewStyle,
+  scroller: { flexDirection: 'column-reverse', flexBasis: 0, ...INNER_RING },
   content: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DiscButton } from '@/components/ui/DiscButton';
+import { INNER_RING } from '@/components/ui/focusStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Tag } from '@/components/ui/Tag';
@@ -39,7 +40,7 @@ export function ColumnMedia({ horse, onDrop }: { horse: SavedHorse; onDrop: () =
       <Touchable
         aria-label={photoUrls.length ? `Show photo ${next + 1} of ${photoUrls.length} of ${name}` : name}
         disabled={photoUrls.length === 0 || playing}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.photo]}
         onPress={() => setStep(next)}
       >
         {whole ? (
@@ -75,9 +76,18 @@ export function ColumnMedia({ horse, onDrop }: { horse: SavedHorse; onDrop: () =
 
 const useStyles = themedStyles((colours) => ({
   frame: { overflow: 'hidden', borderRadius: radius.panel, backgroundColor: colours.block },
+  photo: { borderRadius: radius.panel, ...INNER_RING },
   fill: { flex: 1 },
   count: { position: 'absolute', right: space.xs, bottom: space.xs, paddingHorizontal: space.sm },
   play: { position: 'absolute', left: space.xs, bottom: space.xs },
-  drop: { position: 'absolute', right: 0, width: size.target, height: size.target, alignItems: 'flex-end' },
+  drop: {
+    position: 'absolute',
+    right: 0,
+    width: size.target,
+    height: size.target,
+    alignItems: 'flex-end',
+    borderRadius: radius.panel,
+    ...INNER_RING,
+  },
   dropDisc: { margin: space.xs, padding: 6, borderRadius: radius.pill, backgroundColor: colours.scrim },
 }));

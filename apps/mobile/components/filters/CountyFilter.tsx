@@ -21,7 +21,12 @@ export function CountyFilter({ edits: { search, facets, change } }: { edits: Fil
       {/* One line whatever it holds, so that the list beneath does not move as counties are ticked. */}
       <View style={styles.line}>
         {county.length > 0 ? (
-          <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chosen}>
+          <ScrollView
+            horizontal
+            style={styles.scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.chosen}
+          >
             {county.map((name) => (
               <Chip
                 key={name}
@@ -68,7 +73,9 @@ export function CountyFilter({ edits: { search, facets, change } }: { edits: Fil
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', minHeight: size.target },
-  chosen: { gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', minHeight: size.target + space.sm },
+  chosen: { gap: space.sm, padding: space.xs },
+  // Leaves room for a chip's focus ring.
+  scroller: { marginHorizontal: -space.xs },
   hint: { flex: 1 },
 });

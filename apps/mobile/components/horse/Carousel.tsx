@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { INNER_RING } from '@/components/ui/focusStyles';
 import { Photo } from '@/components/ui/Photo';
 import { VideoPlayer } from '@/components/video/VideoPlayer';
 import type { ShownHorse } from '@/hooks/useHorse';
@@ -31,7 +32,7 @@ export function Carousel({
         role="button"
         aria-label={`Open photo ${index + 1} of ${name}`}
         disabled={!item}
-        style={styles.fill}
+        style={[styles.fill, INNER_RING]}
         onPress={() => setOpened(index)}
       >
         <Photo uri={cardUrl} thumbhash={thumbhash} style={styles.fill} />

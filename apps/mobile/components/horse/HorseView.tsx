@@ -4,10 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Page } from '@/components/layout/Page';
 import { ReportButton } from '@/components/safety/ReportButton';
 import { NoteEditor } from '@/components/stable/NoteEditor';
+import { coveredBy } from '@/components/ui/focusStyles';
 import { FormScroll } from '@/components/ui/FormScroll';
 import { Loading, LoadingBlock } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
-import { radius, space } from '@/constants/metrics';
+import { radius, size, space } from '@/constants/metrics';
 import type { ShownHorse, useHorse } from '@/hooks/useHorse';
 import { useOffline } from '@/hooks/useOffline';
 import { useServices } from '@/hooks/useServices';
@@ -87,6 +88,7 @@ export function HorseView({ horse, status, mine, wait }: Props) {
     <Page bleed>
       <PhotoDiscs horse={horse} paused={paused} now={now} inset={top} solid={pastPhotos} />
       <FormScroll
+        style={coveredBy({ top: top + size.dock })}
         contentContainerStyle={{ paddingHorizontal: 0, paddingTop: top }}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { DiscButton } from '@/components/ui/DiscButton';
+import { INNER_RING } from '@/components/ui/focusStyles';
 import { radius, size, space } from '@/constants/metrics';
 import { useLessMotion } from '@/hooks/useLessMotion';
 import { themedStyles } from '@/hooks/useTheme';
@@ -9,13 +10,17 @@ import { useWidthClass } from '@/hooks/useWidthClass';
 interface Props {
   count: number;
   startAt?: number;
+  /** It fills the window, so the arrow keys turn it wherever the focus is. */
+  alone?: boolean;
   /** Called for the page in view and its neighbours only. */
   renderPage: (page: number, inView: boolean) => ReactNode;
   style: StyleProp<ViewStyle>;
 }
 
+const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
 /** Pages that are swiped through, with dots, and with arrows where there is room for a pointer. */
-export function Pager({ count, startAt = 0, renderPage, style }: Props) {
+export function Pager({ count, startAt = 0, alone, renderPage, style }: Props) {
   const styles = useStyles();
   const { compact } = useWidthClass();
   const still = useLessMotion();
@@ -26,6 +31,18 @@ export function Pager({ count, startAt = 0, renderPage, style }: Props) {
   const turnTo = (page: number, animated = !still) => scroller.current?.scrollTo({ x: page * width, animated });
   const keepPlace = useEffectEvent(() => turnTo(current, false));
   useEffect(() => keepPlace(), [width]);
+  const turnBy = (step: number) => turnTo((current + count + step) % count);
+  const onKey = useEffectEvent((event: KeyboardEvent) => {
+    const step = KEY_STEPS[event.key];
+    if (!step || event.altKey || event.metaKey) return;
+    event.preventDefault();
+    turnBy(step);
+  });
+  useEffect(() => {
+    if (!alone || Platform.OS !== 'web') return;
+    document.addEventListener('keydown', onKey);
+    return () => document.removeEventListener('keydown', onKey);
+  }, [alone]);
   const pages = Array.from({ length: count }, (_, page) => page);
 
   return (
@@ -36,10 +53,13 @@ export function Pager({ count, startAt = 0, renderPage, style }: Props) {
     >
       {box ? (
         <ScrollView
+          // A page may be a scroll view too. Reused for this one, it would never fill the ref on the web.
+          key="pages"
           ref={scroller}
           horizontal
           pagingEnabled
           tabIndex={0}
+          style={INNER_RING}
           role="group"
           aria-label="Photos and videos"
           contentOffset={{ x: startAt * width, y: 0 }}
@@ -70,14 +90,14 @@ export function Pager({ count, startAt = 0, renderPage, style }: Props) {
             label="Previous"
             variant="onPhoto"
             style={[styles.arrow, { left: space.md }]}
-            onPress={() => turnTo((current + count - 1) % count)}
+            onPress={() => turnBy(-1)}
           />
           <DiscButton
             icon="chevron-forward"
             label="Next"
             variant="onPhoto"
             style={[styles.arrow, { right: space.md }]}
-            onPress={() => turnTo((current + 1) % count)}
+            onPress={() => turnBy(1)}
           />
         </>
       )}

@@ -33,6 +33,7 @@ export function PhotoViewer({ name, urls, startAt, onClose }: Props) {
           onPress={onClose}
         />
         <Pager
+          alone
           count={urls.length}
           startAt={startAt}
           style={styles.viewer}

@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '@/components/ui/CountBadge';
+import { INNER_RING } from '@/components/ui/focusStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Link } from '@/components/ui/Link';
 import { Text } from '@/components/ui/Text';
@@ -55,11 +56,10 @@ export function Dock({ current, onReselect }: { current: string | undefined; onR
 }
 
 const useStyles = themedStyles((colours) => ({
-  dock: { flexDirection: 'row', backgroundColor: colours.nav },
+  dock: { flexDirection: 'row', backgroundColor: colours.nav, ...Platform.select<object>({ web: { order: 1 } }) },
   slot: {
     borderRadius: radius.field,
-    // The window would cut off a focus ring drawn outside.
-    outlineOffset: -2,
+    ...INNER_RING,
     flex: 1,
     height: size.dock,
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyCard } from '@/components/ui/EmptyCard';
+import { coveredBy } from '@/components/ui/focusStyles';
 import { space } from '@/constants/metrics';
 import { useService } from '@/hooks/useServices';
 import { useWidthClass } from '@/hooks/useWidthClass';
@@ -68,6 +69,7 @@ export const StableList = memo(function StableList({ entries }: { entries: Stabl
         keyboardDismissMode="on-drag"
         refreshing={pulled}
         onRefresh={pull}
+        style={coveredBy({ bottom: barHeight + space.xl })}
         contentContainerStyle={{ paddingBottom: barHeight + space.huge }}
         ListHeaderComponent={
           <View style={[styles.header, { paddingHorizontal: gutter }]}>

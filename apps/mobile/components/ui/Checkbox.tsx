@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends Pick<TouchableProps, 'disabled' | 'style'> {
+interface Props extends Pick<TouchableProps, 'disabled' | 'style' | 'tabIndex' | 'onFocus'> {
   label: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
@@ -17,7 +17,7 @@ interface Props extends Pick<TouchableProps, 'disabled' | 'style'> {
   count?: number;
 }
 
-export function Checkbox({ label, checked, onChange, boxOnly, radio, count, disabled, style }: Props) {
+export function Checkbox({ label, checked, onChange, boxOnly, radio, count, disabled, style, ...rest }: Props) {
   const styles = useStyles();
   return (
     <Touchable
@@ -27,6 +27,7 @@ export function Checkbox({ label, checked, onChange, boxOnly, radio, count, disa
       disabled={disabled}
       onPress={() => onChange(!checked)}
       style={[styles.row, boxOnly && styles.alone, disabled && styles.disabled, style]}
+      {...rest}
     >
       <View style={[styles.box, radio && styles.round, checked && styles.ticked]}>
         {checked && <Icon name="checkmark" size="sm" colour="onSelected" />}
@@ -46,7 +47,14 @@ export function Checkbox({ label, checked, onChange, boxOnly, radio, count, disa
 }
 
 const useStyles = themedStyles((colours) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.target, minWidth: size.target },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.target,
+    minWidth: size.target,
+    borderRadius: radius.field,
+  },
   alone: { justifyContent: 'center' },
   disabled: { opacity: 0.45 },
   box: {

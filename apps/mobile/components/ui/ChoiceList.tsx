@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { space } from '@/constants/metrics';
 import { themedStyles } from '@/hooks/useTheme';
 import { groupMatches, type Choice } from '@/utils/choiceGroups';
@@ -26,6 +26,13 @@ export function ChoiceList<Value extends string>({ label, choices, selected, onC
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const groups = groupMatches(choices, typed);
+  const [visited, setVisited] = useState<Value>();
+  const shown = groups.flatMap(({ members }) => members.map(({ value }) => value));
+  const tabStop = [visited, ...selected].find((value) => value && shown.includes(value)) ?? shown[0];
+
+  /** On the web the list is one stop for Tab, and the arrows move within it. */
+  const roving = (value: Value) =>
+    Platform.OS === 'web' && ({ tabIndex: value === tabStop ? 0 : -1, onFocus: () => setVisited(value) } as const);
 
   function choose(value: Value, checked: boolean) {
     if (single) onChange([value]);
@@ -63,6 +70,7 @@ export function ChoiceList<Value extends string>({ label, choices, selected, onC
                 checked={selected.includes(value)}
                 count={counts && (counts[value] ?? 0)}
                 onChange={(checked) => choose(value, checked)}
+                {...roving(value)}
               />
             ))}
           </View>

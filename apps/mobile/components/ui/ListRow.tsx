@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '@/constants/metrics';
+import { radius, size, space } from '@/constants/metrics';
 import type { IconName } from '@/types/icons';
 import { Icon } from './Icon';
 import { Control, type ControlProps } from './Link';
@@ -43,7 +43,14 @@ export function ListRow({ label, detail, icon, value, trailing, destructive, sty
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.row, paddingVertical: space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingVertical: space.sm,
+    borderRadius: radius.tick,
+  },
   disabled: { opacity: 0.45 },
   words: { flex: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },

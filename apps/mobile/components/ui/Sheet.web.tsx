@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, radius, space } from '@/constants/metrics';
 import { useWidthClass } from '@/hooks/useWidthClass';
+import { INNER_RING } from './focusStyles';
 import { Overlay } from './Overlay';
 import { SheetHeading, useCloseOnLeaving, useSheetStyles, type SheetProps } from './sheetParts';
 
@@ -21,7 +22,9 @@ function OpenSheet({ title, onClose, tall, footer, children }: SheetProps) {
     >
       {compact && <View style={parts.handle} />}
       <SheetHeading title={title} onClose={onClose} />
-      <ScrollView contentContainerStyle={parts.body}>{children}</ScrollView>
+      <ScrollView style={INNER_RING} contentContainerStyle={parts.body}>
+        {children}
+      </ScrollView>
       {footer && <View style={parts.footer}>{footer}</View>}
     </Overlay>
   );

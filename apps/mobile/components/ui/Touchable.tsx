@@ -1,9 +1,8 @@
-import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
-  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -11,6 +10,7 @@ import {
 } from 'react-native';
 import { motion } from '@/constants/metrics';
 import { useLessMotion } from '@/hooks/useLessMotion';
+import { toggleKeys } from './toggleKeys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -20,22 +20,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 const TOGGLES: readonly unknown[] = ['checkbox', 'radio', 'switch', 'tab'];
 
-/** react-native-web presses only buttons on Space, though keyboard users expect it of every toggle. */
-const pressOnSpace = (onPress: PressableProps['onPress']) => ({
-  onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    if (!event.repeat) onPress?.(event as unknown as GestureResponderEvent);
-  },
-});
-
 /** The base of every control: a button, unless given another role, that shrinks while pressed. */
 export function Touchable({ role = 'button', style, ...rest }: TouchableProps) {
   const still = useLessMotion();
   return (
     <Pressable
       role={role}
-      {...(Platform.OS === 'web' && TOGGLES.includes(role) && !rest.disabled && pressOnSpace(rest.onPress))}
+      {...(Platform.OS === 'web' && TOGGLES.includes(role) && !rest.disabled && toggleKeys(rest.onPress))}
       style={({ pressed }) => [styles.base, style, pressed && styles.dimmed, pressed && !still && styles.shrunk]}
       {...rest}
     />

@@ -59,7 +59,7 @@ export function WelcomeForm({ reason, email, onGuest }: Props) {
         <Text variant="title" heading={1}>
           {title}
         </Text>
-        <Text colour="muted">{reason}</Text>
+        <Text colour="muted">{joining ? reason.replace(/^Sign in to/, 'Join to') : reason}</Text>
       </View>
       {joining && (
         <FormTextField
@@ -68,6 +68,7 @@ export function WelcomeForm({ reason, email, onGuest }: Props) {
           label="Name"
           hint="Yours or your yard's, as others will see it"
           icon="person-outline"
+          autoFocus
           autoComplete="name"
           autoCapitalize="words"
           enterKeyHint="next"
