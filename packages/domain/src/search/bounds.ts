@@ -21,6 +21,8 @@ const UNFINISHED = new RegExp(String.raw`(^| )(?:${AT_MOST.replace('max(?:imum)?
 const FENCE = /(?:^| )(show[ -])?jump(?:s|ed|ing)? $/i;
 /** So is "1.20m showjumper": fences go up in fives, and the pony classes are 128, 138 and 148. */
 const FENCE_FIRST = /(?:\d{1,2}[05] ?cms?|1[.,]\d[05]? ?m) (?:show[ -]?)?jump/iy;
+/** A class takes any pony up to its height in centimetres: "138s", "148 jumping pony". */
+const PONY_CLASS = /(1[234]8)(?:'?s\b|(?= (?:jump|show|sj|pon)))/iy;
 /** "Pony for a 7 year old" gives the rider's age. */
 const RIDER = /(?:(?:pony|cob|suitable|safe) for(?: an?)?|for (?:my|our)|to suit(?: an?)?) $/i;
 const RIDERS_AGE = "That reads as the rider's age, so it is left out";
@@ -81,6 +83,8 @@ function thereabouts(measure: 'height' | 'age', value: number): Pick<Bound, 'min
 function boundAt(text: string, start: number): Bound | undefined {
   const inWords = ageWordsAt(text, start);
   if (inWords) return { measure: 'age', ...inWords };
+  const [ponyClass = '', tallest] = matchAt(PONY_CLASS, text, start);
+  if (tallest) return { measure: 'height', max: readAmount('height', tallest, 'cm'), end: start + ponyClass.length };
 
   const [lead = '', atMost, atLeast, between, about] = matchAt(LEAD, text, start);
   const amount = amountAt(text, start + lead.length);

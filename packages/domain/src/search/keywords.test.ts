@@ -86,6 +86,7 @@ test.each([
   ...rows(['approx 15hh', 'around 15.0', '~15hh', 'c.15hh', '15hh approx', '15hh-ish', '15.0ish'], height(14.3, 15.1)),
   ...rows(['rising 5', 'Rising five', 'rising 5yo', 'rising 5 years old'], age(4, 5)),
   ...rows(['foal', 'weanlings', '6 months old'], age(0, 1)),
+  ['138s', height(none, 13.2)],
   ['yearling', age(1, 1)],
   ['18-month-old', age(1, 2)],
   ['youngster', age(0, 4)],
@@ -259,6 +260,7 @@ test("a fence's height and a rider's age are not taken for the horse's", () => {
   expect(readKeywords('1.20m showjumper').bounds).toEqual({});
   expect(readKeywords('90cm show jumper').bounds).toEqual({});
   expect(readKeywords('148cm showjumper').bounds).toEqual({ heightMin: 14.2, heightMax: 14.2 });
+  expect(readKeywords('148 jumping pony').bounds).toEqual({ heightMax: 14.2 });
   expect(readKeywords('first pony for 7 year old').bounds).toEqual({});
   expect(readKeywords('first pony for 7 year old').hints).toEqual([expect.stringContaining("rider's age")]);
   expect(readKeywords('looking for a 7 year old').bounds).toEqual({ ageMin: 7, ageMax: 7 });
