@@ -68,3 +68,13 @@ test('two tabs share a sign-in, renew it once between them, and return to Welcom
   await submitSignIn(page, member);
   await expect(page.getByText(STABLE_IS_EMPTY)).toBeVisible();
 });
+
+test.describe('with no mail server', () => {
+  test.use({ settings: { CONTACT_EMAIL: 'help@horses.example' } });
+
+  test('someone who has forgotten their password is given the operator’s address', async ({ page }) => {
+    await page.goto('/forgot-password');
+    await expect(page.getByText('Write to help@horses.example')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Write an email' })).toBeVisible();
+  });
+});
