@@ -26,6 +26,18 @@ interface Overrides {
 
 export type OpenContext = Context & { close(): Promise<void> };
 
+/** The mistakes that are usual in setting up PostgreSQL, told by its error codes. */
+function faultInDatabaseUrl(error: unknown): string | undefined {
+  const { code = '', message, cause } = error as Error & { code?: string };
+  if (toApiError(error).status === 503) return 'The database at DATABASE_URL cannot be reached. Is it running?';
+  if (code === '3D000') return 'The database named in DATABASE_URL does not exist. Create it first.';
+  if (code.startsWith('28') || message.startsWith('SASL')) {
+    return 'PostgreSQL refused the sign-in. Check the user and password in DATABASE_URL, and pg_hba.conf.';
+  }
+  if (code === '42501') return 'The user in DATABASE_URL may not create tables. Make it the database’s owner.';
+  return cause instanceof Error ? faultInDatabaseUrl(cause) : undefined;
+}
+
 /** Opens and migrates an installation's database, and opens its file store. */
 export async function openContext(settings: Settings, overrides: Overrides = {}): Promise<OpenContext> {
   const { dataDir, tempDir, databaseUrl, s3 } = settings;
@@ -60,7 +72,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     return { settings, db, files, clock, bus, log, sweeps, limits, secret, close };
   } catch (error) {
     await connection.close();
-    const unreachable = databaseUrl && toApiError(error).status === 503;
-    throw unreachable ? new SetupError('The database at DATABASE_URL cannot be reached. Is it running?') : error;
+    const fault = databaseUrl && faultInDatabaseUrl(error);
+    throw fault ? new SetupError(fault) : error;
   }
 }

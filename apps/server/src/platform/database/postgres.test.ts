@@ -85,6 +85,14 @@ describe.skipIf(!hasPostgres)('two servers on one PostgreSQL', () => {
     expect(steps).toEqual(['start', 'end', 'start', 'end']);
   });
 
+  test('a wrong database, user or owner in DATABASE_URL is named', async () => {
+    const open = (url) => openContext(readSettings({ DATABASE_URL: url, DATA_DIR: first.context.settings.dataDir }));
+    await first.context.db.execute(sql`create role lodger login`);
+    await expect(open(`${postgres.url}_typo`)).rejects.toThrow('does not exist. Create it first');
+    await expect(open(postgres.url.replace('postgres@', 'nobody@'))).rejects.toThrow('Check the user and password');
+    await expect(open(postgres.url.replace('postgres@', 'lodger@'))).rejects.toThrow('may not create tables');
+  });
+
   test('a query that gets no answer ends in a 503, and its transaction is not handed to the next', async () => {
     const { db, close } = openPostgres(postgres.url, 500);
     await first.context.db.execute(sql`create table half_done (id int)`);
