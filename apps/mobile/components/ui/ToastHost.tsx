@@ -68,12 +68,19 @@ function ToastBar({ toast }: { toast: Toast }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  host: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
+  host: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    width: '100%',
+    flexShrink: 1,
     maxWidth: maxWidth.card,
     paddingHorizontal: space.lg,
     borderRadius: radius.panel,
@@ -81,7 +88,7 @@ const useStyles = themedStyles((colours) => ({
     boxShadow: shadow.floating,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingVertical: space.md, pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: space.md, pointerEvents: 'none' },
   action: { minHeight: size.target, minWidth: size.target, alignItems: 'center', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 }));
