@@ -27,6 +27,7 @@ test('a guest moves between tabs and links, and Browse keeps its search', async 
 
   await page.goto('/no-such-page');
   await expect(page.getByRole('heading', { name: 'There is nothing here' })).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(link('Browse')).toHaveAttribute('aria-current', 'page');
 });

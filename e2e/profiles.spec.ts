@@ -27,6 +27,10 @@ test('Acceptance check 10: the shared link shows the cover, price and 3 photos, 
   ]);
   await expect(desktop.locator('body')).not.toContainText(/message|Sam Seller/i);
   await expectAccessible(desktop);
+
+  await desktop.goto('/public/horses/no-such-horse');
+  await expect(desktop.getByText('This horse is no longer listed')).toBeVisible();
+  await expectAccessible(desktop);
 });
 
 test('a profile opens from what the card knows, shows photos whole, and stops its video', async ({ page, market }) => {

@@ -62,6 +62,7 @@ test('a buyer reports a listing and a message and downloads their data, and the 
   await link(sellerPage, 'Delete account').click();
   await expectAccessible(sellerPage);
   await button(sellerPage, 'Delete my account').click();
+  await expectAccessible(sellerPage);
   await button(sellerPage, 'Keep my account').click();
   expect(await market.call(seller, 'GET', '/me')).toMatchObject({ email: seller.email });
   await button(sellerPage, 'Delete my account').click();
