@@ -36,6 +36,15 @@ test('a keyboard alone filters, opens a horse and comes back to its card', async
     await expect(button(page, 'Your county: From Leicestershire')).toBeFocused();
   });
 
+  await test.step('the chip for nearby horses keeps the focus as it turns into the county', async () => {
+    await button(page, 'Filters').press('Enter');
+    await button(page, 'County Any').press('Enter');
+    await press(page, 'Tab', 'Enter');
+    await expect(button(page, 'Remove Leicestershire')).toBeFocused();
+    await press(page, 'Escape');
+    await expect(button(page, 'Filters')).toBeFocused();
+  });
+
   await test.step('a new screen takes the focus, and the arrows turn its photos', async () => {
     await card(page, 'Silver Fern').press('Enter');
     await expect(page).toHaveTitle(/^Silver Fern/);
@@ -53,8 +62,20 @@ test('a keyboard alone filters, opens a horse and comes back to its card', async
     await press(page, 'Escape');
   });
 
+  await test.step('the keys scroll a screen after a click on its words', async () => {
+    await page.setViewportSize({ width: 390, height: 500 });
+    const name = page.getByRole('heading', { name: 'Silver Fern', exact: true });
+    await name.click();
+    await press(page, 'End');
+    await expect(name).not.toBeInViewport();
+  });
+
   await test.step('joining starts at the name, and going back finds each control again', async () => {
     await button(page, 'Save Silver Fern').press('Enter');
+    await expect(page).toHaveTitle(/^Welcome/);
+    await expectLanded(page);
+    await press(page, 'End');
+    await expect(button(page, 'Continue as guest')).toBeInViewport();
     await button(page, 'Create an account').press('Enter');
     await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
     await expect(page.getByText('Join to save this horse.')).toBeVisible();
@@ -72,9 +93,9 @@ test('a keyboard alone filters, opens a horse and comes back to its card', async
   });
 });
 
-test('at 200% text, no words spill from a card on Browse or a Seller Page', async ({ page, market }) => {
+test('at 200% text, no words spill from a card, and the share page’s buttons cover nothing', async ({ page, market }) => {
   const seller = await market.signUp();
-  await market.publish(seller, { name: 'Glynmeillion Jack', pricePence: 12_500_000 });
+  const { shareUrl } = await market.publish(seller, { name: 'Glynmeillion Jack', pricePence: 12_500_000 });
   const { id } = await market.call(seller, 'GET', '/me');
   const browser = await page.context().newCDPSession(page);
   await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
@@ -89,4 +110,8 @@ test('at 200% text, no words spill from a card on Browse or a Seller Page', asyn
     await expect(tile.getByText('Glynmeillion Jack')).toHaveCSS('font-size', '34px');
     expect(await tile.evaluate((link) => link.scrollWidth - link.clientWidth)).toBe(0);
   }
+
+  await page.goto(shareUrl);
+  await expect(page.getByText('£125,000')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Open in the app' })).not.toBeInViewport();
 });

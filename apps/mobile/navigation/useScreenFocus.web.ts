@@ -1,5 +1,6 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { landOn } from '@/components/ui/landOn';
 
 /** The first screen leaves the focus with the browser, so that Tab starts from the top of the page. */
 let navigated = false;
@@ -19,10 +20,10 @@ export function useScreenFocus(frame: RefObject<View | null>, showing: boolean) 
 
     // Focusing needs the layout, which costs nothing extra just before a paint.
     const pending = requestAnimationFrame(() => {
-      if (!navigated) return;
-      for (const target of [leftBy.current, screen]) {
-        if (!screen.contains(document.activeElement)) target?.focus({ preventScroll: true });
-      }
+      const hasFocus = () => screen.contains(document.activeElement);
+      if (!navigated || hasFocus()) return;
+      leftBy.current?.focus({ preventScroll: true });
+      if (!hasFocus()) landOn(screen);
     });
 
     screen.addEventListener('focusin', remember);

@@ -1,6 +1,7 @@
 import { useState, type RefObject } from 'react';
 import { Platform, StyleSheet, type View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { landOn } from '@/components/ui/landOn';
 import { space } from '@/constants/metrics';
 
 /** Takes a keyboard past the filter column. It shows only while it has the focus. */
@@ -15,7 +16,7 @@ export function SkipToResults({ results }: { results: RefObject<View | null> }) 
       style={[styles.button, !focused && styles.unseen]}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
-      onPress={() => results.current?.focus()}
+      onPress={() => landOn(results.current as unknown as HTMLElement)}
     />
   );
 }

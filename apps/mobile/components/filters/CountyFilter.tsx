@@ -16,32 +16,33 @@ export function CountyFilter({ edits: { search, facets, change } }: { edits: Fil
   const { county = [], withinMiles = 0 } = search;
   const choose = (chosen: typeof county) =>
     change({ county: chosen, withinMiles: chosen.length ? search.withinMiles : undefined });
+  const chips = county.map((name) => (
+    <Chip key={name} removable label={name} onPress={() => choose(county.filter((other) => other !== name))} />
+  ));
+  if (county.length === 0 && homeCounty) {
+    // It shares its key with the chip that takes its place, which so keeps the focus.
+    chips.push(
+      <Chip
+        key={homeCounty}
+        icon="location-outline"
+        label={`Within ${NEARBY_MILES} miles of ${homeCounty}`}
+        onPress={() => change({ county: [homeCounty], withinMiles: NEARBY_MILES })}
+      />,
+    );
+  }
   return (
     <>
       {/* One line whatever it holds, so that the list beneath does not move as counties are ticked. */}
       <View style={styles.line}>
-        {county.length > 0 ? (
+        {chips.length > 0 ? (
           <ScrollView
             horizontal
             style={styles.scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.chosen}
           >
-            {county.map((name) => (
-              <Chip
-                key={name}
-                removable
-                label={name}
-                onPress={() => choose(county.filter((other) => other !== name))}
-              />
-            ))}
+            {chips}
           </ScrollView>
-        ) : homeCounty ? (
-          <Chip
-            icon="location-outline"
-            label={`Within ${NEARBY_MILES} miles of ${homeCounty}`}
-            onPress={() => change({ county: [homeCounty], withinMiles: NEARBY_MILES })}
-          />
         ) : (
           <Text variant="small" colour="muted" style={styles.hint}>
             Tick a county below, then choose how far from it you would travel.

@@ -1,7 +1,7 @@
 import { Platform, type ViewStyle } from 'react-native';
 
-/** For a region that is handed the focus so that Tab carries on from there. public/index.html draws it no ring. */
-export const FOCUS_LANDING = Platform.select<object>({ web: { tabIndex: -1, dataSet: { landing: 'true' } } });
+/** Marks a region that `landOn` may hand the focus to. public/index.html draws it no ring. */
+export const FOCUS_LANDING = Platform.select<object>({ web: { dataSet: { landing: 'true' } } });
 
 /** For a control that fills a frame which would cut off a ring drawn outside it. */
 export const INNER_RING: ViewStyle = { outlineOffset: -3 };
