@@ -10,6 +10,7 @@ import type { ScreenName, StackParams, TabParams } from '@/types/navigation';
 import { STACK_ROUTES, TAB_ROUTES, type RouteEntry } from './routes';
 import { screenFor } from './screenFor';
 import { ScreenFrame } from './ScreenFrame';
+import { useTabsReadyAhead } from './useTabsReadyAhead';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
@@ -42,8 +43,12 @@ function drawDock({ state, navigation }: BottomTabBarProps) {
 }
 
 function Tabs() {
+  const ready = useTabsReadyAhead();
   return (
-    <Tab.Navigator tabBar={drawDock} screenOptions={TAB_OPTIONS}>
+    <Tab.Navigator
+      tabBar={drawDock}
+      screenOptions={({ route }) => ({ ...TAB_OPTIONS, lazy: !ready.includes(route.name) })}
+    >
       {TAB_SCREENS.map((screen) => (
         <Tab.Screen key={screen.name} {...screen} />
       ))}

@@ -53,10 +53,16 @@
       textarea:focus-visible {
         outline: none;
       }
-      /* The navigator takes a covered screen out of the layout, where a long list would measure zero and lose its place. */
-      [style*='display: none']:has([data-keeps-layout]) {
+      /* A covered screen keeps its styles and layout, so a long list keeps its place and going back redraws nothing. */
+      [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+      }
+      [aria-hidden='true'][style*='display: none'],
+      [data-covered] {
+        content-visibility: hidden;
+        @supports not (content-visibility: hidden) {
+          visibility: hidden;
+        }
       }
       @font-face {
         font-family: Icons;

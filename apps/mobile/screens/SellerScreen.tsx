@@ -4,6 +4,7 @@ import { Page } from '@/components/layout/Page';
 import { SellerHorses } from '@/components/seller/SellerHorses';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { NotLoaded } from '@/components/ui/NotLoaded';
+import { useSearchResults } from '@/hooks/useSearchResults';
 import { useServices } from '@/hooks/useServices';
 import { useTitle } from '@/hooks/useTitle';
 import { waitOf } from '@/services/api/waitOf';
@@ -12,6 +13,8 @@ import type { RouteProps } from '@/types/navigation';
 
 export function SellerScreen({ route }: RouteProps<'Seller'>) {
   const query = useQuery(sellerQuery(useServices(), route.params.id));
+  // Asked for beside the seller, and not after.
+  const results = useSearchResults({ sellerId: route.params.id });
   const wait = waitOf(query);
   useTitle(query.data?.displayName);
   return (
@@ -25,7 +28,7 @@ export function SellerScreen({ route }: RouteProps<'Seller'>) {
           action={{ label: 'Browse horses', to: { screen: 'Browse' } }}
         />
       ) : query.data ? (
-        <SellerHorses seller={query.data} />
+        <SellerHorses seller={query.data} results={results} />
       ) : (
         <NotLoaded {...wait} />
       )}

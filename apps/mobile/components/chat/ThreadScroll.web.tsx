@@ -1,10 +1,11 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useDeferredValue, useImperativeHandle, useRef } from 'react';
 import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 import { INNER_RING } from '@/components/ui/focusStyles';
 import { space } from '@/constants/metrics';
 import type { ThreadScrollProps } from './ThreadScroll';
 
 const NEAR = 400;
+const ROWS_ON_A_SCREEN = 12;
 
 /** The offset runs from 0 at the latest message to a negative number at the top. */
 const distanceToTop = ({ contentSize, layoutMeasurement, contentOffset }: NativeScrollEvent) =>
@@ -17,6 +18,8 @@ const distanceToTop = ({ contentSize, layoutMeasurement, contentOffset }: Native
 export function ThreadScroll({ rows, top, onNearTop, ref }: ThreadScrollProps) {
   const scroller = useRef<ScrollView>(null);
   useImperativeHandle(ref, () => ({ showLatest: () => scroller.current?.scrollTo({ y: 0, animated: false }) }));
+  // The rows above the screen follow the first paint.
+  const whole = useDeferredValue(rows.length > 0, false);
   return (
     <ScrollView
       ref={scroller}
@@ -29,7 +32,7 @@ export function ThreadScroll({ rows, top, onNearTop, ref }: ThreadScrollProps) {
       contentContainerStyle={styles.content}
     >
       {top}
-      {rows}
+      {whole ? rows : rows.slice(-ROWS_ON_A_SCREEN)}
     </ScrollView>
   );
 }

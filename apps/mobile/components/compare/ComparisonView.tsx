@@ -1,6 +1,7 @@
 import { COMPARE_SIZE } from '@horse-marketplace/domain/stableRules';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -73,20 +74,22 @@ export function ComparisonView({ entries, gone, drop, bringIn, differencesOnly, 
             These horses are alike in every row.
           </Text>
         )}
-        <View style={[columns.row, styles.foot]}>
-          {candidates.length > 0 &&
-            horses.map((horse) => (
-              <Button
-                key={horse.id}
-                small
-                variant="outline"
-                label="Swap"
-                aria-label={`Swap ${horse.name}`}
-                style={[columns.column, styles.swap]}
-                onPress={() => setPicking({ replacing: horse })}
-              />
-            ))}
-        </View>
+        <BelowFold>
+          <View style={[columns.row, styles.foot]}>
+            {candidates.length > 0 &&
+              horses.map((horse) => (
+                <Button
+                  key={horse.id}
+                  small
+                  variant="outline"
+                  label="Swap"
+                  aria-label={`Swap ${horse.name}`}
+                  style={[columns.column, styles.swap]}
+                  onPress={() => setPicking({ replacing: horse })}
+                />
+              ))}
+          </View>
+        </BelowFold>
       </ScrollView>
       <ColumnActions horses={horses} />
       {picking && (

@@ -7,19 +7,19 @@ import { RowList } from '@/components/ui/RowList';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/metrics';
 import { useLargeText } from '@/hooks/useLargeText';
-import { useSearchResults } from '@/hooks/useSearchResults';
+import type { Results } from '@/hooks/useSearchResults';
 import { useWidthClass } from '@/hooks/useWidthClass';
 import { countHorses } from '@/utils/searchWording';
 import { SellerIntro } from './SellerIntro';
 
 const HALF_GAP = space.md / 2;
 
-export function SellerHorses({ seller }: { seller: Seller }) {
+export function SellerHorses({ seller, results }: { seller: Seller; results: Results }) {
   const { columns, compact, gutter } = useWidthClass();
   const largeText = useLargeText();
   const across = largeText ? columns : columns + 1;
   const { bottom } = useSafeAreaInsets();
-  const { horses, summary, status, more, loadMore, retryMore, refresh } = useSearchResults({ sellerId: seller.id });
+  const { horses, summary, status, more, loadMore, retryMore, refresh } = results;
   // A phone's list sizes its own cells.
   const cellWidth = Platform.OS === 'web' && { width: `${100 / across}%` as const };
   const waiting = status === 'ready' ? more : status;
