@@ -93,7 +93,10 @@ test('a keyboard alone filters, opens a horse and comes back to its card', async
   });
 });
 
-test('at 200% text, no words spill from a card, and the share page’s buttons cover nothing', async ({ page, market }) => {
+test('at 200% text, no words spill from a card, and the share page’s buttons cover nothing', async ({
+  page,
+  market,
+}) => {
   const seller = await market.signUp();
   const { shareUrl } = await market.publish(seller, { name: 'Glynmeillion Jack', pricePence: 12_500_000 });
   const { id } = await market.call(seller, 'GET', '/me');
