@@ -225,7 +225,10 @@ test('what is typed during a slow save is kept, and the next horse starts in the
   await expect.poll(ownListings).toMatchObject([{ status: 'active', description: text }]);
 
   await openTab(page, 'Sell');
-  await expect(button(page, 'County: Kent')).toBeVisible();
+  await button(page, 'County: Kent').click();
+  await page.getByRole('searchbox', { name: 'Search county' }).fill('glos');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'County: Gloucestershire')).toBeFocused();
 });
 
 test.describe('on a touch screen', () => {

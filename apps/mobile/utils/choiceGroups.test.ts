@@ -1,4 +1,4 @@
-import { BREED_CHOICES, COUNTY_CHOICES, groupMatches } from './choiceGroups';
+import { BREED_CHOICES, COUNTY_CHOICES, groupMatches, onlyMatch } from './choiceGroups';
 
 const found = (choices, typed) => groupMatches(choices, typed).flatMap(({ members }) => members.map((m) => m.label));
 
@@ -19,4 +19,14 @@ test('a region finds its counties when no county has that name', () => {
 test('nothing typed lists everything, and nonsense lists nothing', () => {
   expect(found(BREED_CHOICES, '')).toHaveLength(BREED_CHOICES.length);
   expect(found(BREED_CHOICES, 'zzz')).toEqual([]);
+});
+
+test.each([
+  ['cob', 'cob'],
+  ['ISH', 'irishSportHorse'],
+  ['irish sport h', 'irishSportHorse'],
+  ['welsh section', undefined],
+  ['', undefined],
+])('submitting %j in the breed list chooses %s', (typed, breed) => {
+  expect(onlyMatch(BREED_CHOICES, typed)).toBe(breed);
 });

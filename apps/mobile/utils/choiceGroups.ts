@@ -44,3 +44,15 @@ export function groupMatches<Value extends string>(choices: readonly Choice<Valu
   }
   return [...groups].map(([title, members]) => ({ title, members }));
 }
+
+/** The choice that typing leaves in no doubt: the one so named, or else the only match. */
+export function onlyMatch<Value extends string>(choices: readonly Choice<Value>[], typed: string): Value | undefined {
+  const isTyped = (name: string) => wordsOf(name).join() === wordsOf(typed).join();
+  const matches = groupMatches(choices, typed).flatMap(({ members }) => members);
+  const closestFirst = [
+    matches.filter(({ label }) => isTyped(label)),
+    matches.filter(({ aliases }) => aliases?.some(isTyped)),
+    matches,
+  ];
+  return closestFirst.find(({ length }) => length === 1)?.[0]?.value;
+}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { space } from '@/constants/metrics';
 import { themedStyles } from '@/hooks/useTheme';
-import { groupMatches, type Choice } from '@/utils/choiceGroups';
+import { groupMatches, onlyMatch, type Choice } from '@/utils/choiceGroups';
 import { Checkbox } from './Checkbox';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
@@ -39,6 +39,11 @@ export function ChoiceList<Value extends string>({ label, choices, selected, onC
     else onChange(checked ? [...selected, value] : selected.filter((other) => other !== value));
   }
 
+  function chooseTyped() {
+    const match = single && onlyMatch(choices, typed);
+    if (match) choose(match, true);
+  }
+
   return (
     <View style={styles.list}>
       {choices.length > SHORT_LIST && (
@@ -46,6 +51,7 @@ export function ChoiceList<Value extends string>({ label, choices, selected, onC
           label={`Search ${label.toLowerCase()}`}
           value={typed}
           onChangeText={setTyped}
+          onSubmitEditing={chooseTyped}
           style={styles.search}
         />
       )}
