@@ -44,7 +44,7 @@ export function OwnListingsScreen() {
           onEndReached={loadMore}
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: space.lg }}
+          contentContainerStyle={{ paddingHorizontal: gutter, paddingTop: space.xs, paddingBottom: space.lg }}
           ListHeaderComponent={<Button {...NEW_LISTING} icon="add" style={{ marginBottom: space.md }} />}
           ListFooterComponent={query.hasNextPage ? <NotLoaded {...waitOf(query)} retry={loadMore} /> : null}
         />
