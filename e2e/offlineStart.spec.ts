@@ -33,3 +33,28 @@ test('with the server gone, a reload still shows Compare, Browse and an unsent m
     (await market.call(seller, 'GET', '/conversations')).items.map(({ lastMessage }) => lastMessage.body);
   await expect.poll(lastMessages).toEqual(['Is she good to box?']);
 });
+
+test('while its code is on the way the app says so, and Filters survives a failed download', async ({
+  browser,
+  baseURL,
+}) => {
+  // A page of its own, since the app logs the failure.
+  const page = await browser.newPage({ baseURL });
+  const hold = (path) => new Promise((resolve) => page.route(path, resolve, { times: 1 }));
+  const [firstLoad, laterCode] = [hold('**/index-*.js'), hold('**/laterCode-*.js')];
+  const caption = () => page.locator('#root').evaluate((root) => getComputedStyle(root, '::before').content);
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect.poll(caption).toContain('Loading');
+  await (await firstLoad).continue();
+
+  const filters = page.getByRole('button', { name: 'Filters', exact: true });
+  const download = await laterCode;
+  await filters.click();
+  await expect(filters).toHaveAttribute('aria-busy', 'true');
+  expect(await caption()).toBe('none');
+  await download.abort();
+  await expect(page.getByText("Can't connect")).toBeVisible();
+  await filters.click();
+  await expect(page.getByRole('dialog', { name: 'Filters' })).toBeVisible();
+  await page.close();
+});

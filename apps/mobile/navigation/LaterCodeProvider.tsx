@@ -20,8 +20,8 @@ function FetchWhenQuiet({ load }: { load: () => void }) {
 }
 
 export function LaterCodeProvider({ children }: { children: ReactNode }) {
-  const { code, load } = useLaterCode();
-  const value = useMemo(() => ({ parts: code?.parts, load }), [code, load]);
+  const { code, failed, load } = useLaterCode();
+  const value = useMemo(() => ({ parts: code?.parts, failed, load }), [code, failed, load]);
   return (
     <LaterPartsContext value={value}>
       {children}

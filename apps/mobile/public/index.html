@@ -32,6 +32,20 @@
       #root {
         display: flex;
       }
+      /* On a poor signal the app's code takes many seconds to arrive. A quick start never shows this. */
+      #root:empty::before {
+        content: 'Loading Horse Marketplace…';
+        margin: auto;
+        font:
+          600 1rem system-ui,
+          sans-serif;
+        animation: wait 1.5s step-end;
+      }
+      @keyframes wait {
+        from {
+          opacity: 0;
+        }
+      }
       * {
         scrollbar-width: thin;
       }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColourName } from '@/constants/colours';
 import { radius, size } from '@/constants/metrics';
 import { useColours } from '@/hooks/useTheme';
@@ -24,18 +24,25 @@ interface Props extends Omit<ControlProps, 'children'> {
   variant?: keyof typeof LOOKS;
   colour?: ColourName;
   badge?: number;
+  /** Shows a spinner in place of the icon. */
+  busy?: boolean;
 }
 
-export function DiscButton({ icon, label, variant = 'plain', colour, badge = 0, style, ...rest }: Props) {
+export function DiscButton({ icon, label, variant = 'plain', colour, badge = 0, busy, style, ...rest }: Props) {
   const colours = useColours();
   const [fill, ink] = LOOKS[variant];
   return (
     <Control
       aria-label={label}
+      aria-busy={busy}
       style={[styles.disc, fill && { backgroundColor: colours[fill] }, rest.disabled && styles.disabled, style]}
       {...rest}
     >
-      <Icon name={icon} size={variant === 'quiet' ? 'sm' : fill ? 'md' : 'lg'} colour={colour ?? ink} />
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[ink]} />
+      ) : (
+        <Icon name={icon} size={variant === 'quiet' ? 'sm' : fill ? 'md' : 'lg'} colour={colour ?? ink} />
+      )}
       <CountBadge count={badge} style={styles.badge} />
     </Control>
   );
