@@ -10,7 +10,8 @@ import { jobsOfServer } from './localSocket';
 
 /** Opens the installation in this process. Its log stays off the standard output, which may be carrying a backup. */
 export async function withContext<Result>(settings: Settings, work: (context: Context) => Promise<Result>) {
-  const context = await openContext(settings, { log: createLog('warn', process.stderr) });
+  // Restoring a large backup runs its migrations, which may take minutes.
+  const context = await openContext(settings, { log: createLog('warn', process.stderr), queryLimitMs: 0 });
   try {
     return await work(context);
   } finally {

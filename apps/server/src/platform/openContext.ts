@@ -22,6 +22,8 @@ interface Overrides {
   clock?: Clock;
   log?: Log;
   embedded?: EmbeddedSource;
+  /** For PostgreSQL. Zero sets no limit. */
+  queryLimitMs?: number;
 }
 
 export type OpenContext = Context & { close(): Promise<void> };
@@ -47,7 +49,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
   await mkdir(tempDir, { recursive: true, mode: 0o700 });
   const files = await openFileStore(settings);
   const connection = databaseUrl
-    ? openPostgres(databaseUrl)
+    ? openPostgres(databaseUrl, overrides.queryLimitMs)
     : await openEmbedded(overrides.embedded ?? { folder: join(dataDir, 'database') }, log);
   const { db } = connection;
 

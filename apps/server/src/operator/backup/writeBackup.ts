@@ -38,7 +38,12 @@ async function fill(archive: Pack, source: BackupSource) {
     for (const name of names) {
       if (copied.has(name) || absent.has(name)) continue;
       const file = await openFile(source.files, name);
-      if (file) await pipeline(file.bytes, archive.entry({ name: `files/${name}`, size: file.size }));
+      try {
+        if (file) await pipeline(file.bytes, archive.entry({ name: `files/${name}`, size: file.size }));
+      } finally {
+        // An archive whose reader has gone refuses the entry before anything reads the file.
+        file?.bytes.destroy();
+      }
       (file ? copied : absent).add(name);
     }
     return absent.size === known;
