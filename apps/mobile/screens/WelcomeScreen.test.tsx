@@ -59,7 +59,7 @@ test('a new account keeps what was typed through each error, then resumes the ac
   await press('Create an account');
   type('Password', 'short');
   await press('Create account');
-  await screen.findByText('Name needs at least 2 characters');
+  await screen.findByText('Name must have at least 2 characters');
   expect(screen.getByText('Password needs at least 10 characters')).toBeOnTheScreen();
 
   type('Name', 'Jo Rider');

@@ -39,7 +39,7 @@ describe('registering and signing in', () => {
     expect(reply.json().fields).toEqual({
       email: 'Enter an email address, such as jo@example.com',
       password: 'Password needs at least 10 characters',
-      displayName: 'Name needs at least 2 characters',
+      displayName: 'Name must have at least 2 characters',
     });
   });
 

@@ -35,7 +35,7 @@ export const text = (label: string, { min, max }: { min: number; max: number }) 
     .refine((value) => !UNSTORABLE.test(value), `${label} has a character that cannot be stored`)
     .refine(
       (value) => countCharacters(value) >= min,
-      min > 1 ? `${label} needs at least ${min} characters` : `${label} cannot be empty`,
+      min > 1 ? `${label} must have at least ${min} characters` : `${label} cannot be empty`,
     )
     .refine((value) => countCharacters(value) <= max, `${label} can have at most ${groupDigits(max)} characters`)
     .meta({ minLength: min, maxLength: max });
