@@ -45,7 +45,7 @@ const setReadOnly = ({ db }: Context, on: boolean) =>
 
 /** Copies an embedded installation, which takes no write from then on, since that write would be left behind. */
 export async function moveToPostgres(source: Context, { databaseUrl, s3 }: Destination) {
-  const target = await openContext({ ...source.settings, databaseUrl, s3 }, { log: source.log });
+  const target = await openContext({ ...source.settings, databaseUrl, s3 }, { log: source.log, queryLimitMs: 0 });
   let snapshot: Snapshot | undefined;
   try {
     await checkTarget(target, 'The database at DATABASE_URL already has accounts. Give an empty one.');
