@@ -108,7 +108,7 @@ test('a 91 s video is refused and a 90 s one is compressed, and a lost reply is 
 
   await press('button', 'Retry video 1');
   await screen.findByText('Video');
-  expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled());
   expect(camera.log).toEqual(['library', 'file:///small.mp4', 'file:///small.mp4']);
   expect(await ownListings(seller)).toMatchObject([{ status: 'draft', videoCount: 1 }]);
 });
