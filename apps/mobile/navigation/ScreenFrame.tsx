@@ -1,24 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { FOCUS_LANDING } from '@/components/ui/focusStyles';
+import { useCoveredMark } from './useCoveredMark';
 import { useScreenFocus } from './useScreenFocus';
 
-/** On the web, a tab that is not showing is only covered. public/index.html takes this mark out of the tab order. */
-const COVERED = Platform.select<object>({ web: { dataSet: { covered: 'true' } } });
+/** Holds the tabs with their dock, which another screen may cover. */
+export const TabsFrame = ({ children }: { children: ReactNode }) => (
+  <View {...useCoveredMark(useIsFocused())} style={styles.frame}>
+    {children}
+  </View>
+);
 
 export function ScreenFrame({ children }: { children: ReactNode }) {
   const frame = useRef<View>(null);
   const showing = useIsFocused();
   useScreenFocus(frame, showing);
-  // A screen that is made ready out of sight is drawn between other work.
-  const drawn = useDeferredValue(true, showing) || showing;
+  const covered = useCoveredMark(showing);
+  const [wasShown, setWasShown] = useState(showing);
+  if (showing && !wasShown) setWasShown(true);
+  // A screen that is made ready out of sight is drawn between other work, and only its first rows until it shows.
+  const drawn = useDeferredValue(true, showing) || wasShown;
   return (
-    <View ref={frame} {...(showing ? FOCUS_LANDING : COVERED)} style={styles.frame}>
+    <View ref={frame} {...FOCUS_LANDING} {...covered} style={wasShown ? styles.frame : styles.waiting}>
       <CrashBoundary>{drawn && children}</CrashBoundary>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({ frame: { flex: 1 }, waiting: { display: 'none' } });

@@ -9,7 +9,7 @@ import { useWidthClass } from '@/hooks/useWidthClass';
 import type { ScreenName, StackParams, TabParams } from '@/types/navigation';
 import { STACK_ROUTES, TAB_ROUTES, type RouteEntry } from './routes';
 import { screenFor } from './screenFor';
-import { ScreenFrame } from './ScreenFrame';
+import { ScreenFrame, TabsFrame } from './ScreenFrame';
 import { useTabsReadyAhead } from './useTabsReadyAhead';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -71,7 +71,7 @@ function WideFrame({ state, children }: { state: NavigationState; children: Reac
 export function RootStack() {
   return (
     <Stack.Navigator layout={(props) => <WideFrame {...props} />} screenOptions={NO_HEADER}>
-      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => <TabsFrame>{children}</TabsFrame>} />
       {STACK_SCREENS.map((screen) => (
         <Stack.Screen key={screen.name} getId={subjectOf} {...screen} />
       ))}

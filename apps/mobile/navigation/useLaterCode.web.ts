@@ -1,3 +1,4 @@
+import { Modal } from 'react-native';
 import { create } from 'zustand';
 import { keepAppOffline } from '@/services/cache/keepAppOffline';
 import type { LaterCodeState } from './laterCode';
@@ -11,6 +12,8 @@ export const useLaterCode = create<LaterCodeState>((set, get) => ({
       ({ laterCode }) => {
         set({ code: laterCode });
         keepAppOffline();
+        // Running its module adds keyframes, which restyles the whole page. Better now than as a sheet opens.
+        void Modal;
       },
       (error: Error) => {
         console.warn(error);

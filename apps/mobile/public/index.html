@@ -67,16 +67,13 @@
       textarea:focus-visible {
         outline: none;
       }
-      /* A covered screen keeps its styles and layout, so a long list keeps its place and going back redraws nothing. */
+      /* The navigator takes a covered screen out of the layout, where a long list would measure zero and lose its place. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
       }
-      [aria-hidden='true'][style*='display: none'],
+      /* `content-visibility` would be quicker, but Chromium sometimes leaves it on after its rule stops matching. */
       [data-covered] {
-        content-visibility: hidden;
-        @supports not (content-visibility: hidden) {
-          visibility: hidden;
-        }
+        visibility: hidden;
       }
       @font-face {
         font-family: Icons;
