@@ -55,9 +55,15 @@ export async function browse(context: Context, keeper: IndexKeeper, request: Sea
 
 /** For each search, how many horses it finds, and how many of those were first published after its `since`. */
 export async function countMatches(context: Context, keeper: IndexKeeper, asked: { search: Search; since: Date }[]) {
+  if (asked.length === 0) return [];
   const now = context.clock.now();
   const counts = await keeper.use((index) =>
-    asked.map(({ search, since }) => index.countSince(conditionOf(corrected(index, search).search, now), since)),
+    index.countEach(
+      asked.map(({ search, since }) => ({
+        condition: conditionOf(corrected(index, search).search, now),
+        since: since.getTime(),
+      })),
+    ),
   );
   if (counts) return counts;
 

@@ -4,6 +4,7 @@ import { searchRequest, searchResults } from '@horse-marketplace/domain/schemas/
 import * as z from 'zod';
 import { callerOf } from '../accounts/access';
 import type { Feature } from '../platform/context';
+import { SEND_AS_BUILT } from '../platform/http/asBuilt';
 import { browse } from './browse';
 import { IndexKeeper } from './index/keeper';
 import { deleteSavedSearch, markSearchOpened, readSavedSearches, saveSearch, withCounts } from './savedSearches';
@@ -21,15 +22,18 @@ export const searchRoutes: Feature = async (app, { context }) => {
     '/listings',
     {
       schema: { tags, summary: 'Browse active listings', querystring: searchRequest, response: { 200: searchResults } },
-      // The reply is built field by field from public columns, and parsing it again would cost more than the search.
-      serializerCompiler: () => JSON.stringify,
+      ...SEND_AS_BUILT,
     },
     (request) => browse(context, keeper, request.query),
   );
 
   app.get(
     '/me/searches',
-    { config, schema: { tags, summary: 'Your saved searches, newest first', response: { 200: savedSearchList } } },
+    {
+      config,
+      schema: { tags, summary: 'Your saved searches, newest first', response: { 200: savedSearchList } },
+      ...SEND_AS_BUILT,
+    },
     async (request) => {
       const rows = await readSavedSearches(context.db, callerOf(request).userId);
       return { items: await withCounts(context, keeper, rows) };

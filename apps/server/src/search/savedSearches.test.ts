@@ -27,6 +27,14 @@ test('a saved search counts the horses that are new since it was last opened', a
   await market.put({ ...old, name: 'Edited, not new' });
   expect(await list(buyer)).toMatchObject([{ newCount: 1, total: 2 }]);
 
+  server.clock.advance(1000);
+  const later = (await save(buyer, { ...search, ageMax: 35 })).json();
+  expect(await list(buyer)).toMatchObject([
+    { newCount: 0, total: 2 },
+    { newCount: 1, total: 2 },
+  ]);
+  await server.request('DELETE', `/me/searches/${later.id}`, { as: buyer });
+
   const neverBuilt = new IndexKeeper(server.context);
   await neverBuilt.close();
   expect(await countMatches(server.context, neverBuilt, [{ search, since: savedAt }])).toEqual([

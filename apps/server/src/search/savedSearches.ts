@@ -2,23 +2,27 @@ import { MAX_SAVED_SEARCHES } from '@horse-marketplace/domain/limits';
 import type { SavedSearch } from '@horse-marketplace/domain/schemas/savedSearches';
 import { searchFromParams, searchToQuery } from '@horse-marketplace/domain/search/params';
 import type { Search } from '@horse-marketplace/domain/search/query';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { conflict, notFound } from '../platform/apiError';
 import type { Context } from '../platform/context';
 import type { Queryable } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
 import { countMatches } from './browse';
 import type { IndexKeeper } from './index/keeper';
 import { savedSearches } from './tables';
 
 type SavedRow = typeof savedSearches.$inferSelect;
 
-export const readSavedSearches = (db: Queryable, userId: string): Promise<SavedRow[]> =>
+const savedRows = prepared('saved_searches', (db) =>
   db
     .select()
     .from(savedSearches)
-    .where(eq(savedSearches.userId, userId))
-    .orderBy(desc(savedSearches.createdAt), savedSearches.id);
+    .where(eq(savedSearches.userId, sql.placeholder('userId')))
+    .orderBy(desc(savedSearches.createdAt), savedSearches.id),
+);
+
+export const readSavedSearches = (db: Queryable, userId: string): Promise<SavedRow[]> => savedRows(db, { userId });
 
 export async function withCounts(context: Context, keeper: IndexKeeper, rows: SavedRow[]): Promise<SavedSearch[]> {
   // Read again, in case a breed or county has since left the lists.

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { callerOf } from '../accounts/access';
 import { HOUR } from '../platform/clock';
 import type { Feature } from '../platform/context';
+import { SEND_AS_BUILT } from '../platform/http/asBuilt';
 import { forgetRemovedHorses, inTurn, removeHorse, saveHorse } from './saving';
 import { readFavourites } from './views';
 
@@ -18,8 +19,7 @@ export const stableRoutes: Feature = async (app, { context }) => {
     {
       config,
       schema: { tags, summary: 'Your whole Stable, newest first', response: { 200: pageOf(favourite) } },
-      // Each entry is built field by field, and checking 200 of them again would add milliseconds.
-      serializerCompiler: () => (reply) => JSON.stringify(reply),
+      ...SEND_AS_BUILT,
     },
     async (request) => ({
       items: await readFavourites(context, context.db, callerOf(request).userId),

@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { constants } from 'node:zlib';
 import { MINUTE } from '../clock';
 import type { Context } from '../context';
 import { serveApiDocs } from './apiDocs';
@@ -49,11 +50,12 @@ export async function createApp({ settings, log }: Context) {
   addSecurityHeaders(app, settings);
   // The fastest level gets most of the saving on JSON for a fraction of the work.
   await app.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
     threshold: 4096,
     // Handing even a full Stable to the thread pool costs more than compressing it.
     syncThreshold: 512 * 1024,
     zlibOptions: { level: 1 },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     globalDecompression: false,
   });
   await serveApiDocs(app);

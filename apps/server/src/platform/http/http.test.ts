@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { brotliCompressSync, gunzipSync } from 'node:zlib';
+import { brotliCompressSync, brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/testServer';
 import { HOUR } from '../clock';
@@ -168,6 +168,8 @@ describe('the web app', () => {
 test('long JSON is compressed and short JSON is not', async () => {
   const accept = { 'accept-encoding': 'gzip' };
   expect(JSON.parse(gunzipSync((await get('/test/long', accept)).rawPayload))).toEqual(LONG_LIST);
+  const withBrotli = await get('/test/long', { 'accept-encoding': 'gzip, deflate, br' });
+  expect(JSON.parse(brotliDecompressSync(withBrotli.rawPayload))).toEqual(LONG_LIST);
   expect((await get('/health', accept)).json()).toEqual({ status: 'ok' });
 });
 

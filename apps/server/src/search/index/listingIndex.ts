@@ -113,13 +113,21 @@ export class ListingIndex {
     return this.workspace.during(() => countRows(this.liveIn([]), this.matching(condition)));
   }
 
-  /** How many listings meet a condition, and how many of those were first published after `since`. */
-  countSince(condition: Condition, since: Date) {
-    const rows = this.workspace.during(() => this.workspace.list(this.liveIn([this.matching(condition)])));
-    const [{ values }, time] = [this.columns.publishedAt, since.getTime()];
-    let newCount = 0;
-    for (let at = 0; at < rows.length; at++) newCount += +(values[rows[at]!]! > time);
-    return { total: rows.length, newCount };
+  /** For each condition, how many listings meet it, and how many of those were first published after its `since`. */
+  countEach(asked: { condition: Condition; since: number }[]) {
+    const { workspace } = this;
+    const { values } = this.columns.publishedAt;
+    const earliest = Math.min(...asked.map(({ since }) => since));
+    const recent = this.liveIn([this.matching({ kind: 'between', field: 'publishedAt', min: earliest + 1 })]);
+    return asked.map(({ condition, since }) =>
+      workspace.during(() => {
+        const found = this.liveIn([this.matching(condition)]);
+        const total = countRows(found, found);
+        let newCount = 0;
+        for (const row of workspace.list(intersect(found, found, recent))) newCount += +(values[row]! > since);
+        return { total, newCount };
+      }),
+    );
   }
 
   /** The rows, live or dead, that meet a condition. The set may be the index's own, so it must not be changed. */
