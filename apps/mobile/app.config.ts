@@ -17,7 +17,7 @@ const config: ExpoConfig = {
   name: 'Horse Marketplace',
   slug: 'horse-marketplace',
   scheme: 'horsemarketplace',
-  version: '0.1.0',
+  version: '0.2.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
