@@ -58,3 +58,19 @@ test('while its code is on the way the app says so, and Filters survives a faile
   await expect(page.getByRole('dialog', { name: 'Filters' })).toBeVisible();
   await page.close();
 });
+
+test('Report says when its code does not come, and opens at the next press', async ({ browser, baseURL, market }) => {
+  const [seller, buyer] = await Promise.all([market.signUp(), market.signUp()]);
+  const { id } = await market.publish(seller);
+  const page = await browser.newPage({ baseURL, serviceWorkers: 'block' });
+  await signIn(page, buyer, '/health');
+  await page.route('**/laterCode-*.js', (route) => route.abort());
+  await page.goto(`/horse/${id}`);
+  const report = page.getByRole('button', { name: 'Report this listing' });
+  await report.click();
+  await expect(page.getByText("Can't connect")).toBeVisible();
+  await page.unroute('**/laterCode-*.js');
+  await report.click();
+  await expect(page.getByRole('dialog', { name: 'Report this listing' })).toBeVisible();
+  await page.close();
+});

@@ -1,26 +1,12 @@
-import { use, useCallback, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { DiscButton } from '@/components/ui/DiscButton';
-import { LaterPartsContext } from '@/components/useLaterParts';
+import { useLaterSheet } from '@/components/useLaterSheet';
 import { radius } from '@/constants/metrics';
-import { ApiError } from '@/services/api/ApiError';
-import { showToast } from '@/services/toasts';
 import { activeFilters } from '@/utils/searchEdits';
 import type { SearchProps } from './searchProps';
 
 export function OpenFiltersButton({ search, edit }: SearchProps) {
-  const [open, setOpen] = useState(false);
-  const close = useCallback(() => setOpen(false), []);
-  const { parts, failed, load } = use(LaterPartsContext);
-  // The sheet's code did not come. The wish is dropped, or the sheet would spring open whenever it does.
-  const [failures, setFailures] = useState(0);
-  if (open && failed) {
-    setOpen(false);
-    setFailures(failures + 1);
-  }
-  useEffect(() => {
-    if (failures > 0) showToast(ApiError.unanswered('unreachable').message, { tone: 'error' });
-  }, [failures]);
+  const { parts, open, waiting, show, close } = useLaterSheet();
   const active = activeFilters(search).length;
   return (
     <>
@@ -30,12 +16,11 @@ export function OpenFiltersButton({ search, edit }: SearchProps) {
         aria-haspopup="dialog"
         variant="dark"
         badge={active}
-        busy={open && !parts}
+        busy={waiting}
         style={styles.square}
         onPress={() => {
           Keyboard.dismiss();
-          load?.();
-          setOpen(true);
+          show();
         }}
       />
       {parts && (

@@ -1,24 +1,23 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { useLaterParts } from '@/components/useLaterParts';
+import { useLaterSheet } from '@/components/useLaterSheet';
 import { useRequireAccount } from '@/hooks/useRequireAccount';
 
 export function ReportButton({ listingId }: { listingId: string }) {
   const requireAccount = useRequireAccount();
-  // Unset until it is first opened.
-  const [open, setOpen] = useState<boolean>();
-  const parts = useLaterParts(!!open);
+  const { parts, open, waiting, show, close } = useLaterSheet();
+  const [wasOpened, setWasOpened] = useState(false);
+  if (open && !wasOpened) setWasOpened(true);
   return (
     <>
       <Button
         variant="text"
         icon="flag-outline"
         label="Report this listing"
-        onPress={() => requireAccount(() => setOpen(true), 'Sign in to report a listing.')}
+        busy={waiting}
+        onPress={() => requireAccount(show, 'Sign in to report a listing.')}
       />
-      {parts && open !== undefined && (
-        <parts.ReportSheet target={{ listingId }} open={open} onClose={() => setOpen(false)} />
-      )}
+      {parts && wasOpened && <parts.ReportSheet target={{ listingId }} open={open} onClose={close} />}
     </>
   );
 }
