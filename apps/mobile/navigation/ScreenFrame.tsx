@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { FOCUS_LANDING } from '@/components/ui/focusStyles';
 import { useCoveredMark } from './useCoveredMark';
@@ -20,7 +20,7 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
   const covered = useCoveredMark(showing);
   const [wasShown, setWasShown] = useState(showing);
   if (showing && !wasShown) setWasShown(true);
-  // A screen that is made ready out of sight is drawn between other work, and only its first rows until it shows.
+  // A screen that is made ready out of sight is drawn between other work, and on the web only its first rows.
   const drawn = useDeferredValue(true, showing) || wasShown;
   return (
     <View ref={frame} {...FOCUS_LANDING} {...covered} style={wasShown ? styles.frame : styles.waiting}>
@@ -29,4 +29,8 @@ export function ScreenFrame({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 }, waiting: { display: 'none' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  // A phone's swipe back shows the screen beneath before it has the focus.
+  waiting: Platform.OS === 'web' ? { display: 'none' } : { flex: 1 },
+});
