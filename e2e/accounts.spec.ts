@@ -61,9 +61,11 @@ test('two tabs share a sign-in, renew it once between them, and return to Welcom
   expect(refreshes).toBe(1);
   await otherTab.close();
 
+  // A running app would hear of the ending through its socket.
+  await page.goto('/health');
   const { refreshToken } = await spoilAccessToken(page);
   await market.call(null, 'POST', '/auth/logout', { refreshToken });
-  await page.reload();
+  await page.goto('/stable');
   await expect(page.getByText('Your sign-in has ended')).toBeVisible();
   await submitSignIn(page, member);
   await expect(page.getByText(STABLE_IS_EMPTY)).toBeVisible();

@@ -142,7 +142,7 @@ test('a saved search counts its new horses, and Browse is honest when offline or
 
   await test.step('offline, a search seen before still shows, and another does not claim to be empty', async () => {
     await context.setOffline(true);
-    await expect(page.getByText('Offline', { exact: true }).filter({ visible: true })).toBeVisible();
+    await expect(page.getByRole('main').getByText('Offline', { exact: true })).toBeVisible();
     await side(page, 'Ponies for sale').click();
     await expect(page.getByText('This search needs a connection')).toBeVisible();
     await expectCards(page, []);

@@ -81,7 +81,7 @@ test('Acceptance check 8: two taps on Message Owner give one conversation, and t
   await expect(page.getByText('You have blocked this person')).toBeVisible();
   await expect(input(page)).toBeHidden();
   await page.goto('/account/blocked');
-  await expect(page.getByText('Sam Seller')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Sam Seller')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Unblock Sam Seller' }).click();
   await expect(page.getByText('No one is blocked')).toBeVisible();
@@ -103,7 +103,7 @@ test('Acceptance check 9: a message sent offline is pending, then delivered once
 
   await context.setOffline(true);
   await messageOwner(page).click();
-  await expect(page.getByText('Offline', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('main').getByText('Offline', { exact: true })).toBeVisible();
   await send(page, 'Written in the lorry');
   await expect(thread(page).getByText('Pending')).toBeVisible();
   await expectAccessible(page);
@@ -114,7 +114,7 @@ test('Acceptance check 9: a message sent offline is pending, then delivered once
 
   await market.stop('SIGKILL');
   await send(page, 'Written while the server was away');
-  await expect(page.getByText('Offline', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('main').getByText('Offline', { exact: true })).toBeVisible();
   await expect(thread(page).getByText('Pending')).toBeVisible();
   await market.start();
   await page.reload();

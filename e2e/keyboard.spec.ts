@@ -115,6 +115,6 @@ test('at 200% text, no words spill from a card, and the share page’s buttons c
   }
 
   await page.goto(shareUrl);
-  await expect(page.getByText('£125,000')).toBeVisible();
+  await expect(page.getByRole('main').getByText('£125,000')).toBeVisible();
   await expect(page.getByRole('link', { name: 'Open in the app' })).not.toBeInViewport();
 });

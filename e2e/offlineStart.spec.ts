@@ -24,7 +24,7 @@ test('with the server gone, a reload still shows Compare, Browse and an unsent m
   await page.getByRole('button', { name: 'Message the owner of Ash' }).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Is she good to box?');
   await page.keyboard.press('Enter');
-  await expect(page.getByText('Pending')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Pending')).toBeVisible();
   await page.goto('/');
   await expect(page.getByText('2 horses')).toBeVisible();
 

@@ -76,7 +76,7 @@ test('a buyer reports a listing and a message and downloads their data, and the 
   await expect(page.getByRole('group', { name: 'Deleted user' })).toContainText('Send a deposit today');
   await button(page, 'Back').click();
   await openTab(page, 'Stable');
-  await expect(page.getByText('No longer available')).toBeVisible();
+  await expect(page.getByRole('main').getByText('No longer available')).toBeVisible();
 });
 
 test('changing the password signs out the other device, whose owner is told how to get a reset link', async ({
