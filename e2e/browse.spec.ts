@@ -52,6 +52,11 @@ test('Acceptance check 3: a sale at 14.2 hands is under Ponies for sale, and a b
     await expect(page.getByText('Showing results for “connemara”')).toBeVisible();
     await keywordField(page).fill('15.5hh');
     await expect(page.getByText(/inches, 0 to 3/)).toBeVisible();
+    await keywordField(page).fill('under 10');
+    await expect(page.getByText('No horses match')).toBeVisible();
+    await expect(page.getByText('Say what 10 is')).toBeHidden();
+    await keywordField(page).press('Enter');
+    await expect(page.getByText('Say what 10 is')).toBeVisible();
     await keywordField(page).fill('15.2-16.1hh connie mare under 8k');
     await expectCards(page, ['Fern']);
     await keywordField(page).press('Enter');

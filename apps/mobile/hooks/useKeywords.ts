@@ -33,9 +33,11 @@ export function useKeywords(q: string, edit: EditSearch) {
     if (asSearched(typed)) recents.add(asSearched(typed));
   }
 
+  const read = useMemo(() => (q ? readKeywords(q) : undefined), [q]);
+
   return {
     text: field.text,
-    hints: useMemo(() => (q ? readKeywords(q).hints : []), [q]),
+    hints: [...(read?.hints ?? []), ...(read?.doubt && !field.unrecorded ? [read.doubt] : [])],
     recent: useStore(recents.store, ({ entries }) => entries),
     forgetRecent: recents.clear,
     type(text: string) {

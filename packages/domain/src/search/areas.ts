@@ -24,6 +24,7 @@ export const areas = (): Area[] => [
   [['NI', 'N.I.', 'N Ireland', 'Ulster'], ofRegion(/Ireland/)],
   [['West Country', 'Westcountry'], ofRegion(/South West/)],
   [['East Anglia'], named(/^(?:Norfolk|Suffolk|Cambridgeshire|Essex)$/)],
+  [['Home Counties'], named(/^(?:(?:Berk|Buckingham|Hertford)shire|Essex|Kent|Surrey|\w+ Sussex)$/)],
   [['Cotswolds'], named(/^(?:Gloucester|Oxford|Wilt|Warwick|Worcester)shire$/)],
   [['North Wales', 'N Wales'], welshBetween(52.5, 90)],
   [['Mid Wales'], welshBetween(52, 52.5)],

@@ -26,6 +26,12 @@ const PONY_CLASS = /(1[234]8)(?:'?s\b|(?= (?:jump|show|sj|pon)))/iy;
 /** "Pony for a 7 year old" gives the rider's age. */
 const RIDER = /(?:(?:pony|cob|suitable|safe) for(?: an?)?|for (?:my|our)|to suit(?: an?)?) $/i;
 const RIDERS_AGE = "That reads as the rider's age, so it is left out";
+/** "Under 10" could be years, hands or thousands of pounds. */
+const NO_UNIT = new RegExp(
+  String.raw`(?:^| )(?:${AT_MOST}|${AT_LEAST}) ?(\d{1,2})(?![\w%]|[.,']\d| (?:c?m|ft|feet|foot|miles?)\b)`,
+  'i',
+);
+const BIRTH_YEAR = /\b(?:born|foaled)(?: in)? (?:19|20)\d\d\b/i;
 const STARTS = /c\.(?=\d)|[\w\u00c0-\u024f]+(?:[.,']\d+)*|[£<>≤≥~]/g;
 
 interface Bound {
@@ -131,6 +137,8 @@ export interface LiftedBounds {
   bounds: Bounds;
   /** Why a height, age or price was left out. */
   hints: string[];
+  /** A hint to hold back until typing ends, since "under 8" is mostly on its way to "under 8k". */
+  doubt: string | undefined;
   /** The text without the bounds that were read. What was left out stays, so that it can be put right. */
   remainder: string;
   /** The text without either. */
@@ -158,12 +166,11 @@ export function liftBounds(typed: string): LiftedBounds {
   }
 
   const tail = text.slice(taken);
-  return {
-    bounds,
-    hints: [...hints],
-    remainder: tidy([...remainder, tail]),
-    wording: tidy([...wording, tail.replace(UNFINISHED, '')]),
-  };
+  const words = tidy([...wording, tail.replace(UNFINISHED, '')]);
+  const [, bare] = NO_UNIT.exec(words) ?? [];
+  const doubt = bare && `Say what ${bare} is, as in ${bare}yo, ${bare}hh or ${bare}k`;
+  if (BIRTH_YEAR.test(words)) hints.add('Give an age and not a year, as in 8yo');
+  return { bounds, hints: [...hints], doubt, remainder: tidy([...remainder, tail]), wording: words };
 }
 
 /** Widens `bounds` to hold this one too, or says why it cannot. */

@@ -162,6 +162,7 @@ test.each([
   ['north wales', [{ counties: ['Conwy', 'Denbighshire', 'Flintshire', 'Gwynedd', 'Isle of Anglesey', 'Wrexham'] }]],
   ['mid wales', [{ counties: ['Ceredigion', 'Powys'] }]],
   ['S. Wales', [{ counties: expect.arrayContaining(['Cardiff', 'Pembrokeshire']) }]],
+  ['the home counties', [{ counties: expect.arrayContaining(['Berkshire', 'Kent', 'West Sussex']) }]],
   ['SW England', [{ counties: expect.arrayContaining(['Devon']) }]],
   ['the midlands', [{ counties: expect.arrayContaining(['Rutland', 'Shropshire']) }]],
   ['west midlands', [{ counties: expect.arrayContaining(['West Midlands', 'Shropshire']) }]],
@@ -235,6 +236,21 @@ test.each(['within 50 miles of Kent', '50 miles from kent,', 'under 50miles of K
     });
   },
 );
+
+test.each([
+  ['under 10', 'Say what 10 is, as in 10yo, 10hh or 10k'],
+  ['cob over 15 in Kent under 8k', 'Say what 15 is, as in 15yo, 15hh or 15k'],
+  ['under 10 yrs', undefined],
+  ['jumps over 1.10', undefined],
+  ['jumps up to 90 cm', undefined],
+  ['Thunder 2', undefined],
+])('“%s” leaves the doubt %j', (typed, doubt) => {
+  expect(readKeywords(typed)).toMatchObject({ doubt, hints: [] });
+});
+
+test('a year of birth is explained', () => {
+  expect(readKeywords('mare born in 2019').hints).toEqual(['Give an age and not a year, as in 8yo']);
+});
 
 test('a distance from no county is explained', () => {
   expect(readKeywords('horses near me')).toMatchObject({ terms: [], hints: [expect.stringContaining('Measure')] });

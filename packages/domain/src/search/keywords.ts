@@ -1,11 +1,11 @@
 import { SEXES, type Trait } from '../choices';
 import { countiesWithin } from '../counties';
 import { foldedWords, foldText } from '../text';
-import { liftBounds } from './bounds';
+import { liftBounds, type LiftedBounds } from './bounds';
 import { liftDistance, type Distance } from './distance';
 import { alternativesTo } from './jargon';
 import { completionsOf, noMeaning, phraseBook, phrasesAt, type Meaning } from './phrases';
-import { MARKETS, RANGES, type Bounds, type Market, type Search } from './query';
+import { MARKETS, RANGES, type Market, type Search } from './query';
 
 /** One thing that a horse must match, in any of these ways. All text is folded. */
 export interface Term extends Meaning {
@@ -19,12 +19,9 @@ export interface Term extends Meaning {
   traits: Trait[];
 }
 
-export interface Keywords {
-  bounds: Bounds;
+export interface Keywords extends Pick<LiftedBounds, 'bounds' | 'hints' | 'doubt'> {
   distance: Distance | undefined;
   terms: Term[];
-  /** Why a height, age or price was left out, to show under the field. */
-  hints: string[];
   /** The side of the type switch that "pony" or "loan" asks for. */
   market: Market | undefined;
   /** The text without its bounds and distance. */
