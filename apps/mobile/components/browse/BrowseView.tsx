@@ -94,11 +94,12 @@ const useStyles = themedStyles((colours) => ({
     zIndex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'flex-start',
     gap: space.md,
     paddingTop: space.xl,
     paddingBottom: space.md,
     paddingHorizontal: space.lg,
   },
   field: { zIndex: 1, flexGrow: 4, flexBasis: 360 },
-  market: { flexGrow: 1, flexBasis: 360 },
+  market: { flexGrow: 1, flexBasis: 360, minHeight: size.search },
 }));
