@@ -1,9 +1,8 @@
 import { connectToChat } from '../bench/chat/chatClient';
-import { expectAccessible, signIn, submitSignIn } from './support/steps';
+import { expectAccessible, signIn, submitSignIn, thread } from './support/steps';
 import { expect, test } from './support/test';
 
 const input = (page) => page.getByRole('textbox', { name: 'Message', exact: true });
-const thread = (page) => page.getByRole('log', { name: 'Messages' });
 const messageOwner = (page) => page.getByRole('button', { name: 'Message Owner' });
 
 async function send(page, text) {

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { addFiles, fillInHorse, photoFile, publish } from './support/selling';
-import { horseLink, openTab, signIn, submitSignIn } from './support/steps';
+import { horseLink, openTab, signIn, submitSignIn, thread } from './support/steps';
 import { expect, test } from './support/test';
 
 const samples = process.env.SAMPLES_DIR;
@@ -34,7 +34,7 @@ test('a seller lists a horse, a buyer finds, saves and asks about it, and all su
   await seller.getByRole('link', { name: /Could I see her on Saturday\?/ }).click();
   await seller.getByRole('textbox', { name: 'Message' }).fill('Yes, come at ten.');
   await seller.getByRole('button', { name: 'Send' }).click();
-  await expect(buyer.getByText('Yes, come at ten.')).toBeVisible();
+  await expect(thread(buyer).getByText('Yes, come at ten.')).toBeVisible();
 
   await market.stop('SIGKILL');
   await market.start();

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { freePort } from '../apps/server/src/testing/freePort';
 import { startMailServer } from '../apps/server/src/testing/mailServer';
-import { expectAccessible, openTab, signIn, submitSignIn } from './support/steps';
+import { expectAccessible, openTab, signIn, submitSignIn, thread } from './support/steps';
 import { expect, test } from './support/test';
 
 const NEW_PASSWORD = 'a brand new password';
@@ -33,7 +33,7 @@ test('a buyer reports a listing and a message and downloads their data, and the 
   const sellerPage = await anotherDevice();
   await signIn(sellerPage, seller, `/conversation/${id}`);
   await submit(sellerPage, 'Message', 'Send a deposit today');
-  await expect(sellerPage.getByText(/^Sent /)).toBeVisible();
+  await expect(thread(sellerPage).getByText(/^Sent /)).toBeVisible();
   await expect(button(sellerPage, 'Report this message')).toBeHidden();
 
   await signIn(page, buyer, `/horse/${horse.id}`);

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { expectAccessible, signIn, submitSignIn } from './support/steps';
+import { expectAccessible, signIn, submitSignIn, thread } from './support/steps';
 import { expect, test } from './support/test';
 
 const PHONE = { width: 390, height: 844 };
@@ -130,7 +130,7 @@ test('a shortlist can be noted, narrowed, sorted, watched, ticked, and thinned w
     await row(page, 'Midnight')
       .getByRole('link', { name: /^Messaged/ })
       .click();
-    await expect(page.getByText('Does she hack alone?').last()).toBeVisible();
+    await expect(thread(page).getByText('Does she hack alone?')).toBeVisible();
   });
 });
 

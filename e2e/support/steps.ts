@@ -33,6 +33,9 @@ export async function expectAccessible(page) {
 /** A horse's card or row. */
 export const horseLink = (page, name) => page.getByRole('link', { name: new RegExp(`^${name}`) });
 
+/** The open conversation. The Inbox, drawn out of sight, holds its last message too. */
+export const thread = (page) => page.getByRole('log', { name: 'Messages' });
+
 export const openTab = (page, name) =>
   page
     .getByRole('navigation')
