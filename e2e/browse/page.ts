@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-const CARD = 'a[href^="/horse/"]';
+/** Not the Stable's links, which are drawn ahead and out of sight. */
+const cards = (page) => page.locator('a[href^="/horse/"]').filter({ visible: true });
 
 export const card = (page, name) => page.getByRole('link', { name: new RegExp(`^${name},`) });
 export const keywordField = (page) => page.getByRole('searchbox', { name: 'Search horses' });
@@ -9,7 +10,7 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 /** The names on the cards that are mounted, in the order that Tab reaches them. */
 export const cardNames = (page) =>
-  page.locator(CARD).evaluateAll((links) => links.map((link) => link.ariaLabel.split(',')[0]));
+  cards(page).evaluateAll((links) => links.map((link) => link.ariaLabel.split(',')[0]));
 
 export const expectCards = (page, names) => expect.poll(() => cardNames(page)).toEqual(names);
 
@@ -20,16 +21,12 @@ export async function search(page, words) {
 
 /** Scrolls the list of cards, lets it draw, and says whether it can go no further down. */
 export const scrollBy = (page, distance) =>
-  page.evaluate(
-    async ([selector, by]) => {
-      let list = document.querySelector(selector);
-      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
-      list.scrollTop += by;
-      await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
-      return list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
-    },
-    [CARD, distance],
-  );
+  cards(page).evaluateAll(async ([list], by) => {
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    list.scrollTop += by;
+    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+    return list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+  }, distance);
 
 /** Scrolls down until `done` holds, and gives the name of every card passed on the way. */
 export async function scrollUntil(page, done) {
